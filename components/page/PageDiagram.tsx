@@ -1,0 +1,91 @@
+import { type ReactNode, useMemo } from 'react';
+import { StyleSheet, View } from 'react-native';
+import Svg, { Path } from 'react-native-svg';
+
+import type { PageGeometry } from '@/domain/page';
+import { getDisplaySize } from '@/domain/pageProjection';
+import type { PlacementFacts } from '@/domain/placement';
+import { useTheme } from '@/hooks/useTheme';
+import { fitSize } from '@/services/rendering/pageRegions';
+
+import { buildBandPaths, buildOutlinePath } from './outlinePaths';
+
+interface PageDiagramProps {
+  page: PageGeometry;
+  placements: readonly PlacementFacts[];
+  maxWidth: number;
+  maxHeight: number;
+  /** Drawn in its band's color, while the other placements turn gray. */
+  emphasizedPlacement?: PlacementFacts;
+  /** The rendered page. It covers the tints and lies beneath the outlines. */
+  children?: ReactNode;
+}
+
+const STROKE_WIDTH = 1.25;
+const EMPHASIZED_STROKE_WIDTH = 2;
+
+export function PageDiagram({
+  page,
+  placements,
+  maxWidth,
+  maxHeight,
+  emphasizedPlacement,
+  children,
+}: PageDiagramProps) {
+  const { colors, bands } = useTheme();
+
+  const { size, layers } = useMemo(() => {
+    const size = fitSize(getDisplaySize(page), { width: maxWidth, height: maxHeight });
+    const frame = { page, size, inset: EMPHASIZED_STROKE_WIDTH / 2 };
+    const layers = buildBandPaths(placements, frame).map(({ band, pathData }) => ({
+      pathData,
+      ...bands[emphasizedPlacement ? 'unmeasured' : band],
+      strokeWidth: STROKE_WIDTH,
+    }));
+    if (emphasizedPlacement) {
+      layers.push({
+        pathData: buildOutlinePath(emphasizedPlacement, frame),
+        ...bands[emphasizedPlacement.band],
+        strokeWidth: EMPHASIZED_STROKE_WIDTH,
+      });
+    }
+    return { size, layers };
+  }, [page, placements, maxWidth, maxHeight, emphasizedPlacement, bands]);
+
+  return (
+    <View
+      aria-hidden
+      style={[
+        styles.page,
+        size,
+        {
+          backgroundColor: colors.paper,
+          boxShadow: `0 0 0 1px ${colors.border}, 0 1px 4px ${colors.shadow}`,
+        },
+      ]}
+    >
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        {layers.map(({ pathData, tint }, index) => (
+          <Path key={index} d={pathData} fill={tint} />
+        ))}
+      </Svg>
+      {children}
+      <Svg {...size} style={StyleSheet.absoluteFill}>
+        {layers.map(({ pathData, fill, strokeWidth }, index) => (
+          <Path
+            key={index}
+            d={pathData}
+            fill="none"
+            stroke={fill}
+            strokeWidth={strokeWidth}
+            strokeLinejoin="round"
+          />
+        ))}
+      </Svg>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  page: { pointerEvents: 'none' },
+});
