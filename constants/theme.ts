@@ -31,6 +31,7 @@ const LIGHT_COLORS = {
   /** A page diagram before its rendered page appears. */
   paper: '#FFFFFF',
   border: '#E2E8F0',
+  handle: '#CBD5E1',
   text: '#0F172A',
   textSecondary: '#64748B',
   textOnInset: '#475569',
@@ -70,6 +71,7 @@ export const DARK_THEME: Theme = {
     raised: '#333338',
     paper: '#202024',
     border: '#262626',
+    handle: '#3F3F46',
     text: '#F1F5F9',
     textSecondary: '#94A3B8',
     textOnInset: '#94A3B8',

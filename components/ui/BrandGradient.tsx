@@ -1,0 +1,15 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ViewProps } from 'react-native';
+
+import { BRAND_GRADIENT } from '@/constants/theme';
+
+export function BrandGradient(props: ViewProps) {
+  return (
+    <LinearGradient
+      colors={BRAND_GRADIENT}
+      start={{ x: 0, y: 0 }}
+      end={{ x: 1, y: 1 }}
+      {...props}
+    />
+  );
+}
