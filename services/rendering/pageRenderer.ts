@@ -6,6 +6,8 @@ export interface PageRegion {
   height: number;
 }
 
+export const WHOLE_PAGE: PageRegion = { x: 0, y: 0, width: 1, height: 1 };
+
 export interface PageImageRequest {
   storedFileName: string;
   pageIndex: number;
@@ -34,6 +36,11 @@ export class RenderError extends Error {
   ) {
     super(message, options);
   }
+}
+
+export function toRenderError(cause: unknown): RenderError {
+  if (cause instanceof RenderError) return cause;
+  return new RenderError('renderFailed', `renderPage: ${String(cause)}`, { cause });
 }
 
 export interface PageRenderer {
