@@ -24,6 +24,10 @@ export class StorageError extends Error {
   }
 }
 
+export function createNotFoundError(description: string): StorageError {
+  return new StorageError('notFound', `No row matches ${description}`);
+}
+
 export interface RowRange {
   offset: number;
   limit: number;
@@ -69,12 +73,13 @@ export interface AuditRepository {
   /** Opens and migrates the database. Can be called again after a failure. */
   open(): Promise<void>;
 
+  /** If the parent audit no longer exists, `audit` is stored without a parent link. */
   createAudit(
     audit: NewAudit,
     pages: readonly PageGeometry[],
     placements: readonly PlacementFacts[],
   ): Promise<void>;
-  /** Stores `audit` with a copy of the pages and placements of `sourceAuditId`. */
+  /** Stores `audit` with the pages and placements of `sourceAuditId`. */
   copyAudit(sourceAuditId: string, audit: NewAudit): Promise<void>;
   updateAudit(
     auditId: string,
@@ -85,13 +90,14 @@ export interface AuditRepository {
   deleteAllAudits(): Promise<void>;
 
   getAudit(auditId: string): Promise<Audit>;
-  /** Newest first. `search` matches part of the job name, ignoring case and accents. */
+  /** Newest `updatedAt` first. `search` matches part of the job name, ignoring case and accents. */
   listAudits(search: string, range: RowRange): Promise<AuditListEntry[]>;
   /** The valid audits whose parent is `auditId`, oldest first. */
   listRevisions(auditId: string): Promise<Audit[]>;
   getAuditTotals(): Promise<AuditTotals>;
   /** The raw stored file names of all rows, valid or not. */
   listStoredFileNames(): Promise<string[]>;
+  getDatabaseSizeBytes(): Promise<number>;
 
   getPlacement(auditId: string, paintOrder: number): Promise<Placement>;
   listPlacements(auditId: string, query: PlacementQuery, range: RowRange): Promise<Placement[]>;
