@@ -1,0 +1,61 @@
+import type { Placement } from '@/domain/placement';
+import type { PlacementQuery } from '@/domain/placementQuery';
+import {
+  type CancellationSignal,
+  throwIfCancelled,
+  TIME_SLICE_MS,
+  yieldToEventLoop,
+} from '@/utils/timeSlices';
+
+import { type AuditRepository, StorageError } from './storage/auditRepository';
+
+/** Small enough that Hermes parses and validates a batch within one time slice. */
+const BATCH_SIZE = 100;
+
+export const ALL_IN_PAINT_ORDER: PlacementQuery = { filter: 'all', sort: 'page' };
+
+/** Lets the event loop run if the time slice is used up. Rejects with `CancellationError`. */
+export type Checkpoint = () => Promise<void>;
+
+/** The counterpart of `runInTimeSlices` for work that also awaits queries. */
+export function createCheckpoint(signal?: CancellationSignal): Checkpoint {
+  let deadline = Date.now() + TIME_SLICE_MS;
+  return async () => {
+    if (Date.now() >= deadline) {
+      await yieldToEventLoop();
+      deadline = Date.now() + TIME_SLICE_MS;
+    }
+    throwIfCancelled(signal);
+  };
+}
+
+export interface PlacementSource {
+  auditRepository: Pick<AuditRepository, 'listPlacements' | 'getPage'>;
+  auditId: string;
+  checkpoint: Checkpoint;
+}
+
+/**
+ * Passes the first `rowCount` results of `query` to `onBatch`. Rejects if there are fewer,
+ * which means that the audit was deleted meanwhile.
+ */
+export async function forEachPlacementBatch(
+  { auditRepository, auditId, checkpoint }: PlacementSource,
+  query: PlacementQuery,
+  rowCount: number,
+  onBatch: (placements: Placement[]) => void | Promise<void>,
+): Promise<void> {
+  for (let offset = 0; offset < rowCount; offset += BATCH_SIZE) {
+    const limit = Math.min(BATCH_SIZE, rowCount - offset);
+    await checkpoint();
+    const placements = await auditRepository.listPlacements(auditId, query, { offset, limit });
+    if (placements.length < limit) {
+      throw new StorageError(
+        'notFound',
+        `forEachPlacementBatch: audit ${auditId} has fewer placements than rowCount ${rowCount}`,
+      );
+    }
+    await checkpoint();
+    await onBatch(placements);
+  }
+}
