@@ -44,7 +44,9 @@ class PageTreeReader {
         this.pages.push({ dict, parent });
         return true;
       }
-      if (this.visitedNodes.has(dict) || depth > MAX_TREE_DEPTH) return false;
+      // Some editors list one emptied node several times, which is harmless.
+      const isRepeated = kids.length > 0 && this.visitedNodes.has(dict);
+      if (isRepeated || depth > MAX_TREE_DEPTH) return false;
       this.visitedNodes.add(dict);
       yield* this.addKids(kids, { dict, parent }, depth + 1);
       return true;
