@@ -30,7 +30,10 @@ export interface FileEntry {
   modifiedAtMs: number;
 }
 
-/** One flat, app-private directory. A file name may contain any character except "/". */
+/**
+ * One app-private directory. A name is "file" or "subdirectory/file", and each part may contain
+ * any character except "/". A subdirectory is created and removed with its file.
+ */
 export interface FileDirectory {
   /** Copies `file` into the directory. The user's original is never moved or changed. */
   importFile(file: ExternalFile, name: string): Promise<void>;

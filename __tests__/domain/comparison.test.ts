@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { isLowBand } from '@/domain/bands';
 import { comparePages, describeListedRows, placePicture } from '@/test/comparisonScenarios';

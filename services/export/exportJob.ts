@@ -1,0 +1,16 @@
+import type { Audit } from '@/domain/audit';
+import type { Units } from '@/domain/resolution';
+import type { AppServices } from '@/services/appServices';
+import type { PlacementSource } from '@/services/placementBatches';
+import type { PageRenderer } from '@/services/rendering/pageRenderer';
+
+/** What the writers of both formats receive. */
+export interface ExportJob extends PlacementSource, Pick<AppServices, 'loadReportFont'> {
+  audit: Audit;
+  units: Units;
+  /** Without a renderer, the report locates images on plain page diagrams. */
+  pageRenderer?: Pick<PageRenderer, 'renderPage'>;
+  signal: AbortSignal;
+  onProgress(fraction: number): void;
+  writeBytes(bytes: Uint8Array): void;
+}
