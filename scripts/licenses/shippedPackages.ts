@@ -30,12 +30,6 @@ export const EMBEDDED_WORKS = [
   ['Adobe CMap resources', 'BSD-3-Clause', 'pdfjs-dist', 'cmaps/LICENSE'],
   ['CGATS001Compat ICC profile', 'CC0-1.0', 'pdfjs-dist', 'iccs/LICENSE'],
   ['Foxit fonts', 'BSD-3-Clause', 'pdfjs-dist', 'standard_fonts/LICENSE_FOXIT'],
-  [
-    'Liberation fonts',
-    'GPL-2.0 with font exception',
-    'pdfjs-dist',
-    'standard_fonts/LICENSE_LIBERATION',
-  ],
   ['OpenJPEG', 'BSD-2-Clause', 'pdfjs-dist', 'wasm/LICENSE_OPENJPEG'],
   ['OpenJPEG bindings for pdf.js', 'BSD-2-Clause', 'pdfjs-dist', 'wasm/LICENSE_PDFJS_OPENJPEG'],
   ['PDFium JBIG2 decoder', 'BSD-3-Clause', 'pdfjs-dist', 'wasm/LICENSE_JBIG2'],
