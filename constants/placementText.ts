@@ -116,3 +116,8 @@ export function explainPlacement({ unmeasuredReason, advisories }: PlacementFact
 export function getPlacementName({ resourceName, isInline }: PlacementFacts): string {
   return resourceName || (isInline ? 'Inline image' : 'Page content');
 }
+
+/** "Page 12 · Im3". */
+export function getPlacementTitle(placement: PlacementFacts): string {
+  return `Page ${placement.pageIndex} · ${getPlacementName(placement)}`;
+}

@@ -1,7 +1,8 @@
 /** The wording of bands and gates, shared by the screens and the exports. */
 import type { AuditSummary } from '@/domain/audit';
 import { type Band, MAXIMUM_DPI, type MeasuredBand, MINIMUM_DPI, TARGET_DPI } from '@/domain/bands';
-import { formatCount, formatNumber, formatPageList } from '@/utils/formatNumbers';
+import type { PlacementFilter } from '@/domain/placementQuery';
+import { formatCount, formatDpi, formatNumber, formatPageList } from '@/utils/formatNumbers';
 
 export const BAND_LABELS: Record<Band, string> = {
   blocker: 'Blocker',
@@ -65,3 +66,21 @@ export function describeIncompletePages({ incompletePageIndexes }: AuditSummary)
   if (incompletePageIndexes.length === 0) return null;
   return `Dotgate could not fully read ${formatPageList(incompletePageIndexes)}. Images there may be missing from this result.`;
 }
+
+/** "Blocked, 2 to check, lowest 96.4 DPI". */
+export function describeResult(summary: AuditSummary): string {
+  const { minEffectiveDpi } = summary;
+  const lowest = minEffectiveDpi === null ? null : `lowest ${formatDpi(minEffectiveDpi)} DPI`;
+  return [getGateLabel(summary), getVisualCheckLabel(summary), lowest].filter(Boolean).join(', ');
+}
+
+/** "64 pages · 212 placements". */
+export function describeContents(pageCount: number, placementCount: number): string {
+  return `${formatCount(pageCount, 'page')} · ${formatCount(placementCount, 'placement')}`;
+}
+
+export const FILTER_LABELS: Record<PlacementFilter, string> = {
+  ...BAND_LABELS,
+  all: 'All',
+  unmeasured: 'Needs visual check',
+};

@@ -19,6 +19,8 @@ const SHARED_COLORS = {
   onAccent: '#FFFFFF',
   /** Background of a button on the brand gradient. */
   onAccentSurface: 'rgba(255, 255, 255, 0.18)',
+  /** Background of a confirmation message, behind `onAccent` text. */
+  toast: '#334155',
 };
 
 const LIGHT_COLORS = {

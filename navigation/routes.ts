@@ -9,7 +9,9 @@ export type AuditsStackParams = {
   /** With `parentAuditId`, the file is saved as the next revision and compared with its parent. */
   Analysis: { file: ExternalFile; parentAuditId?: string };
   ProofBoard: { auditId: string };
-  Placements: { auditId: string; imageKey?: string };
+  Placements: { auditId: string };
+  /** The placements of the image that `query.imageKey` names. */
+  ImagePlacements: { auditId: string; query: Required<PlacementQuery> };
   /** `query` is the list that Previous and Next step through. It defaults to paint order. */
   PlacementDetail: { auditId: string; paintOrder: number; query?: PlacementQuery };
   /** `paintOrder` is the placement to emphasize. */
@@ -35,3 +37,12 @@ export type AuditsScreenProps<RouteName extends keyof AuditsStackParams> = Nativ
 
 export type SettingsScreenProps<RouteName extends keyof SettingsStackParams> =
   NativeStackScreenProps<SettingsStackParams, RouteName>;
+
+const TAB_ROOT_ROUTES: (keyof AuditsStackParams | keyof SettingsStackParams)[] = [
+  'AuditList',
+  'SettingsHome',
+];
+
+export function isTabRootRoute(routeName: string): boolean {
+  return TAB_ROOT_ROUTES.some((rootName) => rootName === routeName);
+}

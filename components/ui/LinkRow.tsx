@@ -12,11 +12,13 @@ interface LinkRowProps {
   title: string;
   detail?: string;
   onPress: () => void;
+  isDisabled?: boolean;
   /** An action runs at once, so it has no chevron. */
   kind?: 'link' | 'action' | 'destructive';
 }
 
-export function LinkRow({ icon: RowIcon, title, detail, onPress, kind = 'link' }: LinkRowProps) {
+export function LinkRow(props: LinkRowProps) {
+  const { icon: RowIcon, title, detail, onPress, isDisabled, kind = 'link' } = props;
   const { colors, bands } = useTheme();
   const destructiveColor = kind === 'destructive' ? bands.blocker.text : undefined;
 
@@ -25,6 +27,7 @@ export function LinkRow({ icon: RowIcon, title, detail, onPress, kind = 'link' }
       isRow
       label={detail ? `${title}, ${detail}` : title}
       onPress={onPress}
+      disabled={isDisabled}
       style={styles.row}
     >
       <RowIcon size={20} color={destructiveColor ?? colors.primary} />

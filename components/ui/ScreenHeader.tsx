@@ -10,7 +10,10 @@ import { ChevronLeftIcon } from './icons';
 
 export interface ScreenHeaderProps {
   title: string;
+  /** Shortened in the middle if it does not fit on one line. */
   subtitle?: string;
+  /** Follows the subtitle, or wraps below it. It is never shortened. */
+  subtitleSuffix?: string;
   /** A tab root has a larger title. */
   isTabRoot?: boolean;
   onBack?: () => void;
@@ -22,9 +25,11 @@ export interface ScreenHeaderProps {
 
 /** The header does not scroll, so larger text would leave too little room for content. */
 const MAX_FONT_SCALE = 1.3;
+const SUBTITLE_PROPS = { tone: 'onAccent', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
 
 export function ScreenHeader(props: ScreenHeaderProps) {
-  const { title, subtitle, isTabRoot, onBack, headerActions, headerAccessory } = props;
+  const { title, subtitle, subtitleSuffix, isTabRoot, onBack, headerActions, headerAccessory } =
+    props;
   return (
     <BrandGradient style={styles.header}>
       <View style={styles.row}>
@@ -39,17 +44,23 @@ export function ScreenHeader(props: ScreenHeaderProps) {
           >
             {title}
           </AppText>
-          {subtitle && (
-            <AppText
-              variant="caption"
-              tone="onAccent"
-              numberOfLines={2}
-              maxFontSizeMultiplier={MAX_FONT_SCALE}
-              style={styles.subtitle}
-            >
-              {subtitle}
-            </AppText>
-          )}
+          <View style={styles.subtitles}>
+            {subtitle && (
+              <AppText
+                {...SUBTITLE_PROPS}
+                numberOfLines={1}
+                ellipsizeMode="middle"
+                style={styles.subtitle}
+              >
+                {subtitle}
+              </AppText>
+            )}
+            {subtitleSuffix && (
+              <AppText {...SUBTITLE_PROPS} style={styles.subtitle}>
+                {subtitleSuffix}
+              </AppText>
+            )}
+          </View>
         </View>
         {headerActions}
       </View>
@@ -68,5 +79,6 @@ const styles = StyleSheet.create({
   },
   row: { minHeight: LAYOUT.minTouchTarget, flexDirection: 'row', alignItems: 'center', gap: 7 },
   titles: { flex: 1, paddingLeft: 5 },
-  subtitle: { fontSize: 12.5, lineHeight: 17, fontWeight: '500' },
+  subtitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
+  subtitle: { maxWidth: '100%', fontSize: 12.5, lineHeight: 17, fontWeight: '500' },
 });
