@@ -32,6 +32,19 @@ export function usePagePlacements(auditId: string, pageIndex: number, isEnabled 
   });
 }
 
+/** The query stays pending without a `paintOrder`. */
+export function usePlacement(auditId: string, paintOrder: number | undefined) {
+  const { auditRepository } = useServices();
+  return useQuery({
+    queryKey: ['audit', auditId, 'placement', paintOrder],
+    queryFn:
+      paintOrder === undefined
+        ? skipToken
+        : () => auditRepository.getPlacement(auditId, paintOrder),
+    staleTime: Infinity,
+  });
+}
+
 export interface PageImageView {
   /** The whole page if omitted. */
   region?: PageRegion;

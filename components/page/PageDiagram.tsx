@@ -17,6 +17,8 @@ interface PageDiagramProps {
   maxHeight: number;
   /** Drawn in its band's color, while the other placements turn gray. */
   emphasizedPlacement?: PlacementFacts;
+  /** False if the caller draws the outlines itself. */
+  hasStrokes?: boolean;
   /** The rendered page. It covers the tints and lies beneath the outlines. */
   children?: ReactNode;
 }
@@ -30,6 +32,7 @@ export function PageDiagram({
   maxWidth,
   maxHeight,
   emphasizedPlacement,
+  hasStrokes = true,
   children,
 }: PageDiagramProps) {
   const { colors, bands } = useTheme();
@@ -70,18 +73,20 @@ export function PageDiagram({
         ))}
       </Svg>
       {children}
-      <Svg {...size} style={StyleSheet.absoluteFill}>
-        {layers.map(({ pathData, fill, strokeWidth }, index) => (
-          <Path
-            key={index}
-            d={pathData}
-            fill="none"
-            stroke={fill}
-            strokeWidth={strokeWidth}
-            strokeLinejoin="round"
-          />
-        ))}
-      </Svg>
+      {hasStrokes && (
+        <Svg {...size} style={StyleSheet.absoluteFill}>
+          {layers.map(({ pathData, fill, strokeWidth }, index) => (
+            <Path
+              key={index}
+              d={pathData}
+              fill="none"
+              stroke={fill}
+              strokeWidth={strokeWidth}
+              strokeLinejoin="round"
+            />
+          ))}
+        </Svg>
+      )}
     </View>
   );
 }

@@ -1,6 +1,6 @@
-import ImageIcon from 'lucide-react-native/icons/image';
 import { StyleSheet, View } from 'react-native';
 
+import { ImageIcon } from '@/components/ui/icons';
 import type { Audit } from '@/domain/audit';
 import type { PageGeometry } from '@/domain/page';
 import type { Size } from '@/domain/pageProjection';

@@ -8,16 +8,20 @@ import {
   type OpenChannel,
   type PageMessage,
   pageMessageSchema,
+  type ReadMessage,
   type RenderCommand,
   type RendererChannel,
 } from './bridgeProtocol';
 import { type PageImageRequest, RenderError, toRenderError, WHOLE_PAGE } from './pageRenderer';
 
-export const RENDER_TIMEOUT_MS = 30_000;
+export const RENDER_TIMEOUT_MS = 45_000;
 /** The most file bytes that one render may read. A damaged xref makes pdf.js read the whole file. */
-export const RENDER_BYTE_BUDGET = 128_000_000;
-/** pdf.js keeps every byte that it has read, so a document is reopened past this total. */
-export const MAX_RETAINED_BYTES = 96_000_000;
+export const RENDER_BYTE_BUDGET = 96_000_000;
+/**
+ * pdf.js keeps every byte that it has read, so a document is reopened past this total. With less
+ * than the budget, a file whose pages share all their images would be reread for every render.
+ */
+const MAX_RETAINED_BYTES = RENDER_BYTE_BUDGET;
 /** An unused page is destroyed after this long, to release its memory. */
 export const IDLE_TIMEOUT_MS = 60_000;
 
@@ -94,9 +98,9 @@ export class BridgeClient {
 
   private async openDocument(storedFileName: string): Promise<OpenDocument> {
     const { document } = this;
-    if (document?.storedFileName === storedFileName) {
-      if (document.readByteCount <= MAX_RETAINED_BYTES) return document;
-    }
+    const isOpen = document?.storedFileName === storedFileName;
+    if (isOpen && document.readByteCount <= MAX_RETAINED_BYTES) return document;
+
     const file = await this.sourceFiles.openFile(storedFileName).catch((cause: unknown) => {
       throw new RenderError('sourceMissing', `openFile: cannot open ${storedFileName}`, { cause });
     });
@@ -149,16 +153,17 @@ export class BridgeClient {
     }
   }
 
-  private serveRead({ readId, documentId, offset, length }: PageMessage & { type: 'read' }): void {
+  private serveRead({ readId, documentId, offset, length, remainingLength }: ReadMessage): void {
     const { document, activeRender } = this;
     if (document?.id !== documentId) return;
     document.readByteCount += length;
     if (activeRender) {
       activeRender.readByteCount += length;
-      if (activeRender.readByteCount > RENDER_BYTE_BUDGET) {
+      const neededByteCount = activeRender.readByteCount + remainingLength;
+      if (neededByteCount > RENDER_BYTE_BUDGET) {
         throw new RenderError(
           'byteBudgetExceeded',
-          `renderJpeg: readByteCount ${activeRender.readByteCount} exceeds ${RENDER_BYTE_BUDGET}`,
+          `renderJpeg: neededByteCount ${neededByteCount} exceeds ${RENDER_BYTE_BUDGET}`,
         );
       }
     }

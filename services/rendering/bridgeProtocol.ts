@@ -2,7 +2,7 @@
 import { z } from 'zod';
 
 /** The most file bytes in one message. Encoding more would block the app for over a frame. */
-export const MAX_READ_BYTES = 128 * 1024;
+export const MAX_READ_BYTES = 64 * 1024;
 export const MAX_EDGE_PIXELS = 3072;
 
 const countSchema = z.number().int().nonnegative();
@@ -36,6 +36,8 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
     documentId: countSchema,
     offset: countSchema,
     length: countSchema.max(MAX_READ_BYTES),
+    /** The bytes of the same range that follow, so that a range over budget fails at once. */
+    remainingLength: countSchema,
   }),
   z.object({ type: z.literal('rendered'), jpegBase64: z.string().min(1) }),
   z.object({ type: z.literal('failed'), reason: z.string() }),
@@ -44,6 +46,7 @@ export const pageMessageSchema = z.discriminatedUnion('type', [
 export type RenderCommand = z.infer<typeof renderCommandSchema>;
 export type AppMessage = z.infer<typeof appMessageSchema>;
 export type PageMessage = z.infer<typeof pageMessageSchema>;
+export type ReadMessage = Extract<PageMessage, { type: 'read' }>;
 
 export interface ChannelListener {
   /** The page's script has run, so it can receive messages. */

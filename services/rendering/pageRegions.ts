@@ -48,15 +48,19 @@ export function getVisibleOutline(matrix: Matrix | null, page: PageGeometry): Po
   return edgeDistances.reduce(clipPolygon, corners);
 }
 
+export function getBounds(polygon: readonly Point[]): Point & Size {
+  const xValues = polygon.map((point) => point.x);
+  const yValues = polygon.map((point) => point.y);
+  const x = Math.min(...xValues);
+  const y = Math.min(...yValues);
+  return { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+}
+
 /** Returns the bounds of a placement's visible part, or null if that has no area. */
 export function getPlacementRegion(matrix: Matrix | null, page: PageGeometry): PageRegion | null {
   const { width, height } = getDisplaySize(page);
   const outline = getVisibleOutline(matrix, page);
-  const xValues = outline.map((point) => point.x / width);
-  const yValues = outline.map((point) => point.y / height);
-  const x = Math.min(...xValues);
-  const y = Math.min(...yValues);
-  const region = { x, y, width: Math.max(...xValues) - x, height: Math.max(...yValues) - y };
+  const region = getBounds(outline.map(({ x, y }) => ({ x: x / width, y: y / height })));
   return region.width > 0 && region.height > 0 ? region : null;
 }
 

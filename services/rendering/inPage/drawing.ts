@@ -61,6 +61,22 @@ export async function drawPage(
   return encodeAndRelease(canvas);
 }
 
+/**
+ * Keeps the decoded images of `page` in memory until the returned function is called. pdf.js frees
+ * them when the page's last print render ends, so this starts one and leaves it paused.
+ */
+export function retainPage(page: PDFPageProxy): () => void {
+  const task = page.render({
+    canvas: document.createElement('canvas'),
+    viewport: page.getViewport({ scale: 1 }),
+    intent: 'print',
+  });
+  task.onContinue = () => undefined;
+  // It rejects when cancelled. Any other failure also rejects the page's real render.
+  task.promise.catch(() => undefined);
+  return () => task.cancel();
+}
+
 export function decodeJpeg(jpegBase64: string): Promise<ImageBitmap> {
   const bytes = new Uint8Array(toByteArray(jpegBase64));
   return createImageBitmap(new Blob([bytes], { type: 'image/jpeg' }));

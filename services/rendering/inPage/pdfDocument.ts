@@ -6,26 +6,27 @@ import {
   VerbosityLevel,
 } from 'pdfjs-dist/legacy/build/pdf.mjs';
 
+import type { RangeReader } from './rangeReader';
+
 /** The bundled `workerEntry.ts`. The build script defines it. */
 declare const WORKER_SOURCE: string;
 
-export type ReadRange = (offset: number, length: number) => Promise<Uint8Array>;
-
-const RANGE_CHUNK_BYTES = 16_384;
+/** Small, because opening a file with a flat page tree reads one chunk for every page. */
+const RANGE_CHUNK_BYTES = 8192;
 
 class RangeTransport extends PDFDataRangeTransport {
   private isAborted = false;
 
   constructor(
     byteLength: number,
-    private readonly readRange: ReadRange,
+    private readonly reader: RangeReader,
   ) {
     super(byteLength, null);
   }
 
   // There is no error path: the app destroys the page if a read fails.
   override requestDataRange(begin: number, end: number): void {
-    void this.readRange(begin, end - begin).then((bytes) => {
+    void this.reader.readRange(begin, end - begin).then((bytes) => {
       if (!this.isAborted) this.onDataRange(begin, bytes);
     });
   }
@@ -43,11 +44,11 @@ export function startWorker(): PDFWorker {
 export function openDocument(
   worker: PDFWorker,
   byteLength: number,
-  readRange: ReadRange,
+  reader: RangeReader,
 ): PDFDocumentLoadingTask {
   return getDocument({
     worker,
-    range: new RangeTransport(byteLength, readRange),
+    range: new RangeTransport(byteLength, reader),
     rangeChunkSize: RANGE_CHUNK_BYTES,
     disableStream: true,
     disableAutoFetch: true,

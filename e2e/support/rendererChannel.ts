@@ -6,7 +6,7 @@ import type { BrowserContext, Page } from '@playwright/test';
 import type { ChannelListener, OpenChannel } from '@/services/rendering/bridgeProtocol';
 
 export const RENDERER_PAGE_URL = pathToFileURL(
-  path.join(__dirname, '../assets/generated/renderer.html'),
+  path.join(__dirname, '../../assets/generated/renderer.html'),
 ).href;
 
 /** The objects on which react-native-webview dispatches a message. */
