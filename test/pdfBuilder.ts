@@ -18,6 +18,12 @@ export interface PageOptions {
   isCompressed?: boolean;
 }
 
+interface BuildOptions {
+  catalogEntries?: string;
+  pageTreeEntries?: string;
+  trailerEntries?: string;
+}
+
 const CATALOG_REF = '1 0 R';
 const PAGE_TREE_REF = '2 0 R';
 const DEFAULT_IMAGE_ENTRIES = '/ColorSpace /DeviceRGB /BitsPerComponent 8 /Filter /DCTDecode';
@@ -40,7 +46,7 @@ export function concatenateBytes(parts: readonly (Uint8Array | string)[]): Uint8
 
 /** Writes a PDF from object syntax. Each `add` method returns a reference such as "3 0 R". */
 export class PdfBuilder {
-  private readonly objects: Uint8Array[] = [];
+  private readonly objects: (Uint8Array | string)[][] = [];
   private readonly pageRefs: string[] = [];
 
   constructor() {
@@ -50,23 +56,33 @@ export class PdfBuilder {
 
   /** Returns a reference to pass as `ref` later, for objects that refer to each other. */
   reserveObject(): string {
-    return `${this.objects.push(toBytes('null'))} 0 R`;
+    return `${this.objects.push(['null'])} 0 R`;
   }
 
   addObject(body: Uint8Array | string, ref = this.reserveObject()): string {
-    this.objects[parseInt(ref, 10) - 1] = toBytes(body);
+    this.objects[parseInt(ref, 10) - 1] = [body];
     return ref;
   }
 
-  addStream(entries: string, data: Uint8Array | string, ref?: string): string {
+  addStream(entries: string, data: Uint8Array | string, ref = this.reserveObject()): string {
     const header = `<< ${entries} /Length ${data.length} >>\nstream\n`;
-    return this.addObject(concatenateBytes([header, data, '\nendstream']), ref);
+    this.objects[parseInt(ref, 10) - 1] = [header, data, '\nendstream'];
+    return ref;
   }
 
   addImage({ width, height, entries = DEFAULT_IMAGE_ENTRIES, data = 'samples' }: ImageOptions) {
     return this.addStream(
       `/Type /XObject /Subtype /Image /Width ${width} /Height ${height} ${entries}`,
       data,
+    );
+  }
+
+  addForm({ content, resources, entries = '' }: PageOptions, ref?: string): string {
+    const resourcesEntry = resources === undefined ? '' : `/Resources << ${resources} >>`;
+    return this.addStream(
+      `/Subtype /Form /BBox [0 0 864 864] ${resourcesEntry} ${entries}`,
+      content,
+      ref,
     );
   }
 
@@ -86,7 +102,16 @@ export class PdfBuilder {
   }
 
   /** Pages inherit an 864 × 864 pt MediaBox. */
-  build({ catalogEntries = '', pageTreeEntries = '', trailerEntries = '' } = {}): Uint8Array {
+  build(options?: BuildOptions): Uint8Array {
+    return concatenateBytes(this.buildParts(options));
+  }
+
+  /** Returns the file in pieces, for one that is too large to hold in memory twice. */
+  buildParts({
+    catalogEntries = '',
+    pageTreeEntries = '',
+    trailerEntries = '',
+  }: BuildOptions = {}) {
     this.addObject(`<< /Type /Catalog /Pages ${PAGE_TREE_REF} ${catalogEntries} >>`, CATALOG_REF);
     this.addObject(
       `<< /Type /Pages /MediaBox [0 0 864 864] /Count ${this.pageRefs.length} ` +
@@ -100,12 +125,12 @@ export class PdfBuilder {
     let xrefTable = `xref\n0 ${entryCount}\n0000000000 65535 f \n`;
     let offset = header.length;
     this.objects.forEach((body, index) => {
-      const objectParts = [`${index + 1} 0 obj\n`, body, '\nendobj\n'];
+      const objectParts = [`${index + 1} 0 obj\n`, ...body, '\nendobj\n'];
       xrefTable += `${String(offset).padStart(10, '0')} 00000 n \n`;
       offset += objectParts.reduce((length, part) => length + part.length, 0);
       parts.push(...objectParts);
     });
     const trailer = `trailer\n<< /Size ${entryCount} /Root ${CATALOG_REF} ${trailerEntries} >>\n`;
-    return concatenateBytes([...parts, xrefTable, trailer, `startxref\n${offset}\n%%EOF\n`]);
+    return [...parts, xrefTable, trailer, `startxref\n${offset}\n%%EOF\n`];
   }
 }

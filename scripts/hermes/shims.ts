@@ -1,5 +1,6 @@
 /** Globals that React Native, Expo and a current Hermes provide, and hermes-engine-cli lacks. */
 import 'core-js/modules/es.array.at';
+import 'core-js/modules/es.typed-array.at';
 
 declare function print(...values: unknown[]): void;
 

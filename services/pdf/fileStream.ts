@@ -22,7 +22,7 @@ export class FileStream extends BaseStream {
 
   constructor(
     private readonly file: PdfFile,
-    public start: number,
+    readonly start: number,
     readonly end: number,
   ) {
     super();
@@ -59,10 +59,6 @@ export class FileStream extends BaseStream {
 
   override reset(): void {
     this.pos = this.start;
-  }
-
-  override moveStart(): void {
-    this.start = this.pos;
   }
 
   override makeSubStream(start: number, length?: number, dict?: Dict | null): FileStream {

@@ -1,16 +1,12 @@
-import { strFromU8 } from 'fflate';
-
 import type { ByteSource } from '@/services/platform';
 
 import { BlockCache } from './blockCache';
+import { findHeaderOffset, findXrefOffset } from './fileMarkers';
 import { type ByteRange, FileStream, type PdfFile } from './fileStream';
 import { checkLimit } from './limits';
-import { type BaseStream, type Dict, PasswordException, PDFDocument, XRef } from './pdfjs';
+import { type BaseStream, type Dict, PasswordException, type XRef } from './pdfjs';
 import { PdfReadError } from './pdfReader';
-import { RepairingXref } from './repairingXref';
-
-/** Readers accept a header anywhere in the first 1024 bytes. */
-const HEADER_SEARCH_LENGTH = 1024;
+import { createScanningXref, RepairingXref } from './repairingXref';
 
 /** An open PDF: its objects, and the raw data of its streams. */
 export class PdfDocument {
@@ -74,21 +70,22 @@ export class PdfDocument {
 
   private readXref(): XRef {
     const { byteLength } = this.bytes;
-    const stream = new FileStream(this.file, 0, byteLength);
-    if (!strFromU8(stream.getBytes(HEADER_SEARCH_LENGTH), true).includes('%PDF-')) {
+    const headerOffset = findHeaderOffset(this.bytes);
+    if (headerOffset === null) {
       throw new PdfReadError({ code: 'notPdf' }, 'The file has no %PDF- header');
     }
-    const document = new PDFDocument({}, stream);
-    document.checkHeader();
+    const stream = new FileStream(this.file, headerOffset, byteLength);
 
-    const xref = new RepairingXref(stream, byteLength);
-    xref.setStartXRef(document.startXRef);
-    // pdf.js skips an unreadable section silently, which would lose that revision's objects.
-    if (this.parseXref(xref, false) && xref.countUpdatesAfter(0) !== null) return xref;
+    const xrefOffset = findXrefOffset(this.bytes);
+    if (xrefOffset !== null) {
+      const xref = new RepairingXref(stream, byteLength);
+      xref.setStartXRef(xrefOffset);
+      // pdf.js skips an unreadable section silently, which would lose that revision's objects.
+      if (this.parseXref(xref, false) && xref.countUpdatesAfter(0) !== null) return xref;
+    }
 
     checkLimit('repairBytes', byteLength);
-    const scannedXref = new XRef(stream, {});
-    scannedXref.setStartXRef(0);
+    const scannedXref = createScanningXref(stream);
     if (this.parseXref(scannedXref, true)) return scannedXref;
     throw new PdfReadError({ code: 'corrupt' }, 'The file has no readable catalog and page tree');
   }
@@ -107,9 +104,7 @@ export class PdfDocument {
     }
     this.throwIfSourceFailed();
     if (xref.trailer?.getRaw('Encrypt')) {
-      if (isParsed || isRecovery) {
-        throw new PdfReadError({ code: 'encrypted' }, 'The trailer has an Encrypt entry');
-      }
+      throw new PdfReadError({ code: 'encrypted' }, 'The trailer has an Encrypt entry');
     }
     return isParsed;
   }

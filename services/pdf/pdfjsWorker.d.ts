@@ -43,7 +43,6 @@ declare module 'pdfjs-dist/build/pdf.worker.mjs' {
     /** Returns the rest of the stream if `length` is absent or 0. */
     getBytes(length?: number): Uint8Array;
     reset(): void;
-    moveStart(): void;
     makeSubStream(start: number, length?: number, dict?: Dict | null): BaseStream;
   }
 
@@ -103,12 +102,8 @@ declare module 'pdfjs-dist/build/pdf.worker.mjs' {
     uncompressed: boolean;
   }
 
-  interface PdfManager {
-    password?: string;
-  }
-
   export class XRef {
-    constructor(stream: BaseStream, pdfManager: PdfManager);
+    constructor(stream: BaseStream, pdfManager: { password?: string });
     readonly stream: BaseStream;
     readonly trailer: Dict | undefined;
     setStartXRef(offset: number): void;
@@ -122,13 +117,6 @@ declare module 'pdfjs-dist/build/pdf.worker.mjs' {
     fetch(ref: Ref, suppressEncryption?: boolean): unknown;
     fetchIfRef(value: unknown): unknown;
     fetchUncompressed(ref: Ref, entry: XRefEntry, suppressEncryption?: boolean): unknown;
-  }
-
-  export class PDFDocument {
-    constructor(pdfManager: PdfManager, stream: BaseStream);
-    readonly startXRef: number;
-    /** Moves the start of the stream to the `%PDF-` header. */
-    checkHeader(): void;
   }
 
   export class PasswordException extends Error {}

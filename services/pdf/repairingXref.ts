@@ -4,6 +4,13 @@ import { MAX_REPAIR_BYTES } from './pdfReader';
 
 const MAX_REFERENCE_CHAIN_LENGTH = 32;
 
+/** Returns an `XRef` for `parse(true)`, which reads the whole file into memory. */
+export function createScanningXref(stream: BaseStream): XRef {
+  const xref = new XRef(stream, {});
+  xref.setStartXRef(0);
+  return xref;
+}
+
 /**
  * Looks an object up by scanning the file if its own entry is wrong. Intact entries stay in
  * force, because only they say reliably which revision of an object is current.
@@ -44,8 +51,7 @@ export class RepairingXref extends XRef {
   private getScannedXref(): XRef {
     checkLimit('repairBytes', this.fileLength);
     if (this.scannedXref === null) {
-      this.scannedXref = new XRef(this.stream, {});
-      this.scannedXref.setStartXRef(0);
+      this.scannedXref = createScanningXref(this.stream);
       this.scannedXref.parse(true);
     }
     return this.scannedXref;
