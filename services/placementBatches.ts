@@ -10,9 +10,9 @@ import {
 import { type AuditRepository, StorageError } from './storage/auditRepository';
 
 /** Small enough that Hermes parses and validates a batch within one time slice. */
-const BATCH_SIZE = 100;
+export const BATCH_SIZE = 100;
 
-export const ALL_IN_PAINT_ORDER: PlacementQuery = { filter: 'all', sort: 'page' };
+const ALL_IN_PAINT_ORDER: PlacementQuery = { filter: 'all', sort: 'page' };
 
 /** Lets the event loop run if the time slice is used up. Rejects with `CancellationError`. */
 export type Checkpoint = () => Promise<void>;
@@ -30,32 +30,34 @@ export function createCheckpoint(signal?: CancellationSignal): Checkpoint {
 }
 
 export interface PlacementSource {
-  auditRepository: Pick<AuditRepository, 'listPlacements' | 'getPage'>;
+  auditRepository: Pick<AuditRepository, 'listPlacements'>;
   auditId: string;
   checkpoint: Checkpoint;
 }
 
 /**
- * Passes the first `rowCount` results of `query` to `onBatch`. Rejects if there are fewer,
- * which means that the audit was deleted meanwhile.
+ * Passes the audit's first `rowCount` placements to `onBatch`, in paint order. Rejects if some
+ * are missing, so that an incomplete result is never taken for the whole audit.
  */
 export async function forEachPlacementBatch(
   { auditRepository, auditId, checkpoint }: PlacementSource,
-  query: PlacementQuery,
   rowCount: number,
-  onBatch: (placements: Placement[]) => void | Promise<void>,
+  onBatch: (placements: Placement[], completedFraction: number) => void | Promise<void>,
 ): Promise<void> {
   for (let offset = 0; offset < rowCount; offset += BATCH_SIZE) {
     const limit = Math.min(BATCH_SIZE, rowCount - offset);
     await checkpoint();
-    const placements = await auditRepository.listPlacements(auditId, query, { offset, limit });
+    const placements = await auditRepository.listPlacements(auditId, ALL_IN_PAINT_ORDER, {
+      offset,
+      limit,
+    });
     if (placements.length < limit) {
       throw new StorageError(
-        'notFound',
+        'invalidRow',
         `forEachPlacementBatch: audit ${auditId} has fewer placements than rowCount ${rowCount}`,
       );
     }
     await checkpoint();
-    await onBatch(placements);
+    await onBatch(placements, (offset + limit) / rowCount);
   }
 }

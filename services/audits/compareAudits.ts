@@ -1,17 +1,13 @@
 import { compareDocuments, type Comparison } from '@/domain/comparison';
 import type { PlacedDocument } from '@/domain/comparison/documentIndex';
 import type { Placement } from '@/domain/placement';
-import type { AppServices } from '@/services/appServices';
-import {
-  ALL_IN_PAINT_ORDER,
-  createCheckpoint,
-  forEachPlacementBatch,
-} from '@/services/placementBatches';
+import { createCheckpoint, forEachPlacementBatch } from '@/services/placementBatches';
+import type { AuditRepository } from '@/services/storage/auditRepository';
 import { type CancellationSignal, runInTimeSlices } from '@/utils/timeSlices';
 
 /** Rejects with `StorageError`, or with `CancellationError` once `signal` is aborted. */
 export async function compareAudits(
-  { auditRepository }: Pick<AppServices, 'auditRepository'>,
+  { auditRepository }: { auditRepository: Pick<AuditRepository, 'getAudit' | 'listPlacements'> },
   oldAuditId: string,
   newAuditId: string,
   signal?: CancellationSignal,
@@ -22,7 +18,7 @@ export async function compareAudits(
     const { pageCount, placementCount } = await auditRepository.getAudit(auditId);
     const placements: Placement[] = [];
     const source = { auditRepository, auditId, checkpoint };
-    await forEachPlacementBatch(source, ALL_IN_PAINT_ORDER, placementCount, (batch) => {
+    await forEachPlacementBatch(source, placementCount, (batch) => {
       placements.push(...batch);
     });
     return { pageCount, placements };

@@ -1,6 +1,6 @@
 import type { PlacementFacts } from '@/domain/placement';
 import { convertPoints } from '@/domain/resolution';
-import { ALL_IN_PAINT_ORDER, forEachPlacementBatch } from '@/services/placementBatches';
+import { forEachPlacementBatch } from '@/services/placementBatches';
 
 import { formatCsvRecord } from './csvRecord';
 import type { ExportJob } from './exportJob';
@@ -39,11 +39,9 @@ function formatPlacementRecord(placement: PlacementFacts): string {
 export async function writeManifest(job: ExportJob): Promise<void> {
   const { placementCount } = job.audit;
   const encoder = new TextEncoder();
-  let writtenCount = 0;
   job.writeBytes(encoder.encode(formatCsvRecord(Object.keys(COLUMNS))));
-  await forEachPlacementBatch(job, ALL_IN_PAINT_ORDER, placementCount, (placements) => {
+  await forEachPlacementBatch(job, placementCount, (placements, fraction) => {
     job.writeBytes(encoder.encode(placements.map(formatPlacementRecord).join('')));
-    writtenCount += placements.length;
-    job.onProgress(writtenCount / placementCount);
+    job.onProgress(fraction);
   });
 }

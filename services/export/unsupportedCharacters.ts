@@ -1,9 +1,5 @@
 import type { Audit } from '@/domain/audit';
-import {
-  ALL_IN_PAINT_ORDER,
-  createCheckpoint,
-  forEachPlacementBatch,
-} from '@/services/placementBatches';
+import { createCheckpoint, forEachPlacementBatch } from '@/services/placementBatches';
 
 import type { ExportJob } from './exportJob';
 import { listPlacementTexts, loadFontkit, needsUnicodeFont, normalizeText } from './printableText';
@@ -26,7 +22,6 @@ export async function findUnsupportedCharacters(
   [audit.jobName, audit.sourceFileName, audit.notes].forEach(collectCandidates);
   await forEachPlacementBatch(
     { auditRepository, auditId: audit.id, checkpoint: createCheckpoint() },
-    ALL_IN_PAINT_ORDER,
     Math.min(audit.placementCount, MAX_SCANNED_PLACEMENT_COUNT),
     (placements) => placements.flatMap(listPlacementTexts).forEach(collectCandidates),
   );

@@ -51,7 +51,7 @@ function drawHeader(report: ReportDocument, { jobName }: Audit): void {
       MAX_TITLE_LINE_COUNT,
     );
   const largeTitle = wrapTitle(26);
-  const title = largeTitle.length <= 2 ? largeTitle : wrapTitle(18);
+  const title = largeTitle.length <= 2 ? largeTitle : wrapTitle(16);
 
   const labelTop = y + HEADER_PADDING;
   const titleTop = labelTop + 24;
@@ -92,8 +92,10 @@ function drawFacts(report: ReportDocument, audit: Audit): void {
 
 function drawCaveat(report: ReportDocument): void {
   const { typesetter, left, width } = report;
-  const lines = FULL_CAVEAT.flatMap((sentence) =>
-    typesetter.wrapText(sentence, TEXT_STYLES.secondary, width - 2 * CARD_PADDING),
+  const lines = typesetter.wrapText(
+    FULL_CAVEAT.join(' '),
+    TEXT_STYLES.secondary,
+    width - 2 * CARD_PADDING,
   );
   const height = measureHeight(lines) + 2 * CARD_PADDING + 12;
   report.breakPageFor(height);

@@ -32,8 +32,7 @@ function describeItem(
 ) {
   const { band, minDpi, pageIndex, pixelWidth, pixelHeight } = lowestPlacement;
   const { placedWidthPt, placedHeightPt } = lowestPlacement;
-  const pageList = formatPageList([...pageIndexes].sort((first, second) => first - second));
-  const usage = `${formatCount(placementCount, 'low placement')}, on ${pageList}.`;
+  const usage = `${formatCount(placementCount, 'low placement')}, on ${formatPageList(pageIndexes)}.`;
   return {
     title: `Page ${pageIndex} · ${getPlacementName(lowestPlacement)}`,
     chip: { band, label: `${BAND_LABELS[band]} · ${formatDpi(minDpi ?? 0)} DPI` },

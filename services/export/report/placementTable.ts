@@ -6,7 +6,7 @@ import type { Units } from '@/domain/resolution';
 import type { ExportJob } from '@/services/export/exportJob';
 import { formatPlacementNote } from '@/services/export/placementNote';
 import { listPlacementTexts } from '@/services/export/printableText';
-import { ALL_IN_PAINT_ORDER, forEachPlacementBatch } from '@/services/placementBatches';
+import { forEachPlacementBatch } from '@/services/placementBatches';
 import { formatCount, formatDpi, formatPixelSize, formatPlacedSize } from '@/utils/formatNumbers';
 
 import { drawBandIcon } from './bandMarks';
@@ -35,6 +35,9 @@ const ROW_PADDING = 2.5;
 const MAX_CELL_LINE_COUNT = 12;
 /** The least height at which the table starts under "What to fix" rather than on a new page. */
 const MIN_START_HEIGHT = 200;
+
+/** Small enough that a usual color space, depth and filter take one line. */
+const FORMAT_STYLE = { ...TEXT_STYLES.smallSecondary, size: 7 };
 
 function describeFormat(placement: PlacementFacts): string {
   const { colorSpace, bitsPerComponent, filters, hasSoftMask, isRotatedOrSkewed } = placement;
@@ -104,7 +107,7 @@ const COLUMNS: Column[] = [
     offset: 391,
     width: 124,
     getText: describeFormat,
-    getStyle: () => TEXT_STYLES.smallSecondary,
+    getStyle: () => FORMAT_STYLE,
   },
 ];
 
@@ -181,22 +184,22 @@ export async function drawPlacementTable(
   job: ExportJob,
   onProgress: (fraction: number) => void,
 ): Promise<void> {
-  const { placementCount, pageCount } = job.audit;
+  const { placementCount } = job.audit;
   if (placementCount === 0) return;
   report.startSection(
     'Placements',
-    `${formatCount(placementCount, 'placement')} in ${formatCount(pageCount, 'page')}, in page order. Pages without images are not listed.`,
+    `${formatCount(placementCount, 'placement')}, grouped by page of the audited file. Pages without images are not listed.`,
     MIN_START_HEIGHT,
   );
 
   let previousPageIndex: number | null = null;
-  await forEachPlacementBatch(job, ALL_IN_PAINT_ORDER, placementCount, async (placements) => {
+  await forEachPlacementBatch(job, placementCount, async (placements, fraction) => {
     await report.typesetter.loadFontFor(placements.flatMap(listPlacementTexts));
     for (const placement of placements) {
       drawRow(report, placement, previousPageIndex, job.units);
       previousPageIndex = placement.pageIndex;
       await job.checkpoint();
     }
-    onProgress(((placements.at(-1)?.paintOrder ?? 0) + 1) / placementCount);
+    onProgress(fraction);
   });
 }

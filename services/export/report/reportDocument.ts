@@ -18,7 +18,7 @@ import { Typesetter } from './typesetter';
 
 const PAGE_SIZES_BY_UNITS = { in: PageSizes.Letter, mm: PageSizes.A4 };
 const MARGIN = 40;
-const FOOTER_HEIGHT = 16;
+const FOOTER_HEIGHT = 10;
 const SECTION_GAP = 16;
 
 /** The report's pages, filled from top to bottom. A finished page is kept only compressed. */

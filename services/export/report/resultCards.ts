@@ -11,6 +11,7 @@ import { BAND_BY_GATE_STATE } from '@/constants/theme';
 import type { Audit } from '@/domain/audit';
 import { type BandCounts, BANDS, MEASURED_BANDS } from '@/domain/bands';
 import { computeScalePosition, SCALE_THRESHOLDS } from '@/domain/bandScale';
+import type { Point } from '@/domain/matrix';
 import { formatDpi, formatNumber } from '@/utils/formatNumbers';
 
 import { drawBandIcon, drawChip } from './bandMarks';
@@ -29,7 +30,7 @@ import {
 const BAR_HEIGHT = 7;
 const SEGMENT_GAP = 2;
 const MIN_SEGMENT_WIDTH = 6;
-const TILE_HEIGHT = 66;
+const TILE_HEIGHT = 62;
 const TILE_GAP = 6;
 
 /** Calls `drawContent` with the card's inner bounds. It returns the bottom of what it drew. */
@@ -87,30 +88,45 @@ function drawScale({ canvas, typesetter }: ReportDocument, bounds: Rectangle, dp
   return labelTop + 8;
 }
 
+/** Draws the lowest DPI, if there is one, and returns the y coordinate below it. */
+function drawFigure({ canvas, typesetter }: ReportDocument, { x, y }: Point, audit: Audit): number {
+  const label = audit.minEffectiveDpi === null ? 'RESULT' : 'LOWEST DPI';
+  canvas.drawLines([typesetter.createLine(label, TEXT_STYLES.label)], x, y);
+  if (audit.minEffectiveDpi === null) return y + 14;
+
+  const color = BAND_COLORS[BAND_BY_GATE_STATE[audit.gateState]].text;
+  const figure = typesetter.createLine(formatDpi(audit.minEffectiveDpi), {
+    size: 44,
+    color,
+    isBold: true,
+  });
+  const unit = typesetter.createLine('DPI', { ...TEXT_STYLES.label, size: 14 });
+  canvas.drawText(figure, x, y + 36);
+  canvas.drawText(unit, x + figure.width + 7, y + 46.8);
+  return y + 62;
+}
+
+function drawGateChips(report: ReportDocument, { x, y, width }: Rectangle, audit: Audit): void {
+  const chip = { fontSize: 12, right: x + width, centerY: y + 12 };
+  const visualCheckLabel = getVisualCheckLabel(audit);
+  if (visualCheckLabel !== null) {
+    chip.right = drawChip(report, { ...chip, band: 'unmeasured', label: visualCheckLabel }) - 6;
+  }
+  drawChip(report, {
+    ...chip,
+    band: BAND_BY_GATE_STATE[audit.gateState],
+    label: getGateLabel(audit),
+  });
+}
+
 export function drawGateCard(report: ReportDocument, audit: Audit): void {
   const { canvas, typesetter } = report;
   const { minEffectiveDpi } = audit;
-  const band = BAND_BY_GATE_STATE[audit.gateState];
   drawCard(report, (bounds) => {
-    const { x, y, width } = bounds;
-    canvas.drawLines([typesetter.createLine('LOWEST DPI', TEXT_STYLES.label)], x, y);
-
-    const chip = { fontSize: 12, right: x + width, centerY: y + 12 };
-    const visualCheckLabel = getVisualCheckLabel(audit);
-    if (visualCheckLabel !== null) {
-      chip.right = drawChip(report, { ...chip, band: 'unmeasured', label: visualCheckLabel }) - 6;
-    }
-    drawChip(report, { ...chip, band, label: getGateLabel(audit) });
-
-    const figureText = minEffectiveDpi === null ? '–' : formatDpi(minEffectiveDpi);
-    const figureStyle = { size: 44, color: BAND_COLORS[band].text, isBold: true };
-    const figure = typesetter.createLine(figureText, figureStyle);
-    const unit = typesetter.createLine('DPI', { ...TEXT_STYLES.label, size: 14 });
-    canvas.drawText(figure, x, y + 36);
-    if (minEffectiveDpi !== null) canvas.drawText(unit, x + figure.width + 7, y + 46.8);
-
+    const { x, width } = bounds;
+    drawGateChips(report, bounds, audit);
     const summary = typesetter.wrapText(describeGate(audit), TEXT_STYLES.body, width);
-    let bottom = canvas.drawLines(summary, x, y + 62);
+    let bottom = canvas.drawLines(summary, x, drawFigure(report, bounds, audit));
     const warning = describeIncompletePages(audit);
     if (warning !== null) {
       const style = { ...TEXT_STYLES.body, color: BAND_COLORS.review.text, isBold: true };
@@ -146,7 +162,7 @@ export function drawBandCard(report: ReportDocument, { bandCounts }: Audit): voi
         typesetter.createLine(range, { size: 7.5, color }),
       ];
       canvas.drawPath(traceRectangle({ x, y, width, height: TILE_HEIGHT }, 9), { fill: tint });
-      canvas.drawLines(lines, x + 8, y + 11);
+      canvas.drawLines(lines, x + 8, y + 9);
       drawBandIcon(canvas, band, { x: x + width - 14, y: y + 14 }, 11);
     }
     return y + TILE_HEIGHT;

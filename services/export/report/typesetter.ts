@@ -131,12 +131,14 @@ function encodeLine(text: string, style: TextStyle, table: GlyphTable): TextLine
 function findLineBreak(text: string, table: GlyphTable, maxWidthEm: number): number {
   let length = 0;
   let lengthAtLastSpace = 0;
+  let lengthAtLastHyphen = 0;
   let width = 0;
   for (const character of text) {
     if (character === ' ') lengthAtLastSpace = length;
     width += table.getGlyph(character).width;
-    if (width > maxWidthEm && length > 0) return lengthAtLastSpace || length;
+    if (width > maxWidthEm && length > 0) return lengthAtLastSpace || lengthAtLastHyphen || length;
     length += character.length;
+    if (character === '-' || character === '_') lengthAtLastHyphen = length;
   }
   return length;
 }
