@@ -1,4 +1,4 @@
-import { cleanUpFiles, type CleanupServices } from './fileCleanup';
+import { cleanUpFiles, type CleanupServices, deleteAllExportFiles } from './fileCleanup';
 
 /** The private copy stays for as long as a duplicate refers to it. */
 export async function deleteAudit(services: CleanupServices, auditId: string): Promise<void> {
@@ -7,6 +7,8 @@ export async function deleteAudit(services: CleanupServices, auditId: string): P
 }
 
 export async function deleteAllAudits(services: CleanupServices): Promise<void> {
+  // Exports go first: after a kill, the next start would spare the recent ones.
+  await deleteAllExportFiles(services.exportFiles);
   await services.auditRepository.deleteAllAudits();
-  await cleanUpFiles(services, { exportRetentionMs: 0 });
+  await cleanUpFiles(services);
 }

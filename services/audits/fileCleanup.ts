@@ -29,20 +29,22 @@ async function deleteUnreferencedFiles(services: CleanupServices): Promise<void>
   await pageRenderer.pruneCache([...referencedNames]);
 }
 
-async function deleteExportFiles(exportFiles: FileDirectory, minAgeMs: number): Promise<void> {
-  const files = await exportFiles.listFiles();
+async function deleteOldFiles(directory: FileDirectory, minAgeMs: number): Promise<void> {
+  const files = await directory.listFiles();
   // The clock may have been set back since a file was written.
-  const expiredFiles = files.filter((file) => Math.abs(Date.now() - file.modifiedAtMs) >= minAgeMs);
-  await deleteFiles(exportFiles, expiredFiles);
+  const oldFiles = files.filter((file) => Math.abs(Date.now() - file.modifiedAtMs) >= minAgeMs);
+  await deleteFiles(directory, oldFiles);
 }
 
 /** Never rejects: whatever cannot be deleted now is tried again at the next start. */
-export async function cleanUpFiles(
-  services: CleanupServices,
-  { exportRetentionMs = EXPORT_RETENTION_MS } = {},
-): Promise<void> {
+export async function cleanUpFiles(services: CleanupServices): Promise<void> {
   await Promise.allSettled([
     deleteUnreferencedFiles(services),
-    deleteExportFiles(services.exportFiles, exportRetentionMs),
+    deleteOldFiles(services.exportFiles, EXPORT_RETENTION_MS),
   ]);
+}
+
+/** Never rejects: `cleanUpFiles` deletes what remains, once it is old enough. */
+export async function deleteAllExportFiles(exportFiles: FileDirectory): Promise<void> {
+  await Promise.allSettled([deleteOldFiles(exportFiles, 0)]);
 }

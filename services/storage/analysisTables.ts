@@ -12,6 +12,9 @@ import { parseRow } from './rowValidation';
 /** Small enough that encoding one batch fits in a time slice on Hermes. */
 const INSERT_BATCH_SIZE = 500;
 
+/** These have no foreign key, because SQLite empties a table that has one row by row. */
+const DEPENDENT_TABLES = ['pages', 'placements', 'image_groups', 'pages_to_fix'];
+
 const INSERT_PAGES = `
   INSERT INTO pages (analysis_id, page_index, geometry)
   SELECT ?, value ->> 0, value -> 1 FROM json_each(?)`;
@@ -95,7 +98,21 @@ export async function getAnalysisId(connection: SqlConnection, auditId: string):
   return parseRow(analysisIdRowSchema, row).analysis_id;
 }
 
-/** The foreign keys cascade to pages, placements, image groups and pages to fix. */
 export async function deleteUnreferencedAnalyses(connection: SqlConnection): Promise<void> {
-  await connection.execute('DELETE FROM analyses WHERE id NOT IN (SELECT analysis_id FROM audits)');
+  const deletedRows = await connection.query(
+    `DELETE FROM analyses WHERE id NOT IN (SELECT analysis_id FROM audits)
+     RETURNING id AS analysis_id`,
+  );
+  for (const row of deletedRows) {
+    const analysisId = parseRow(analysisIdRowSchema, row).analysis_id;
+    for (const table of DEPENDENT_TABLES) {
+      await connection.query(`DELETE FROM ${table} WHERE analysis_id = ?`, [analysisId]);
+    }
+  }
+}
+
+export async function deleteAllAnalyses(connection: SqlConnection): Promise<void> {
+  for (const table of ['analyses', ...DEPENDENT_TABLES]) {
+    await connection.execute(`DELETE FROM ${table}`);
+  }
 }

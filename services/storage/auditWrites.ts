@@ -1,6 +1,11 @@
 import type { SqlConnection } from '@/services/platform';
 
-import { deleteUnreferencedAnalyses, getAnalysisId, insertAnalysis } from './analysisTables';
+import {
+  deleteAllAnalyses,
+  deleteUnreferencedAnalyses,
+  getAnalysisId,
+  insertAnalysis,
+} from './analysisTables';
 import { type AuditRepository, createNotFoundError, type NewAudit } from './auditRepository';
 import { encodeAudit } from './auditRows';
 import type { Database } from './database';
@@ -51,7 +56,7 @@ export function createAuditWrites(database: Database) {
     deleteAllAudits: () =>
       database.write(async (connection) => {
         await connection.execute('DELETE FROM audits');
-        await deleteUnreferencedAnalyses(connection);
+        await deleteAllAnalyses(connection);
       }),
   } satisfies Partial<AuditRepository>;
 }

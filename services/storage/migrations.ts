@@ -29,14 +29,14 @@ export const MIGRATIONS: readonly string[] = [
   CREATE INDEX audits_by_analysis ON audits (analysis_id);
 
   CREATE TABLE pages (
-    analysis_id INTEGER NOT NULL REFERENCES analyses ON DELETE CASCADE,
+    analysis_id INTEGER NOT NULL,
     page_index INTEGER NOT NULL,
     geometry TEXT NOT NULL,
     PRIMARY KEY (analysis_id, page_index)
   ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE placements (
-    analysis_id INTEGER NOT NULL REFERENCES analyses ON DELETE CASCADE,
+    analysis_id INTEGER NOT NULL,
     paint_order INTEGER NOT NULL,
     page_index INTEGER NOT NULL,
     band_rank INTEGER NOT NULL,
@@ -64,7 +64,7 @@ export const MIGRATIONS: readonly string[] = [
     ON placements (analysis_id, page_index, band_rank, dpi_key, paint_order);
 
   CREATE TABLE image_groups (
-    analysis_id INTEGER NOT NULL REFERENCES analyses ON DELETE CASCADE,
+    analysis_id INTEGER NOT NULL,
     filter_rank INTEGER NOT NULL,
     first_paint_order INTEGER NOT NULL,
     placement_count INTEGER NOT NULL,
@@ -80,7 +80,7 @@ export const MIGRATIONS: readonly string[] = [
     ON image_groups (analysis_id, filter_rank, name_key, lowest_paint_order);
 
   CREATE TABLE pages_to_fix (
-    analysis_id INTEGER NOT NULL REFERENCES analyses ON DELETE CASCADE,
+    analysis_id INTEGER NOT NULL,
     min_dpi REAL NOT NULL,
     page_index INTEGER NOT NULL,
     low_count INTEGER NOT NULL,

@@ -4,7 +4,6 @@ import type { SqlValue } from '@/services/platform';
 import type { RowRange } from './auditRepository';
 import { FILTER_RANKS } from './placementRows';
 
-/** Each statement here follows one index from end to end, so that SQLite never sorts. */
 export interface SqlStatement {
   sql: string;
   parameters: SqlValue[];
@@ -16,6 +15,7 @@ const GROUP_SORT_COLUMNS: Record<PlacementSort, string> = {
   name: 'image.name_key, image.lowest_paint_order',
 };
 
+/** Each combination of filter, image and sort has an index in this order, so SQLite never sorts. */
 function getSortColumns({ filter, sort }: PlacementQuery): string[] {
   switch (sort) {
     case 'page':
@@ -66,19 +66,39 @@ export function buildPositionStatement(
 ): SqlStatement {
   const condition = buildCondition(analysisId, query);
   const columns = getSortColumns(query);
-  const targetKey = columns.map((column) => `target.${column}`).join();
-  const rowsBefore = `placements WHERE ${condition.sql} AND (${columns.join()}) < (${targetKey})`;
-  const rowsAfter = `placements WHERE ${condition.sql} AND (${columns.join()}) > (${targetKey})`;
-  const descendingColumns = columns.map((column) => `${column} DESC`);
+
+  /**
+   * Expands `(a, b) < (x, y)` to `a = x AND b < y` and `a < x`, nearest to the target first.
+   * SQLite counts these index ranges without comparing each row again.
+   */
+  function listRanges(operator: '<' | '>'): string[] {
+    const ranges = columns.map((column, index) => {
+      const equalTerms = columns.slice(0, index).map((name) => `${name} = target.${name}`);
+      const terms = [condition.sql, ...equalTerms, `${column} ${operator} target.${column}`];
+      return `FROM placements WHERE ${terms.join(' AND ')}`;
+    });
+    return ranges.reverse();
+  }
+
+  function buildCount(ranges: string[]): string {
+    return ranges.map((range) => `(SELECT count(*) ${range})`).join(' + ');
+  }
+
+  function buildNeighbor(ranges: string[], direction: 'ASC' | 'DESC'): string {
+    const order = columns.map((column) => `${column} ${direction}`).join();
+    const firstRows = ranges.map(
+      (range) => `(SELECT paint_order ${range} ORDER BY ${order} LIMIT 1)`,
+    );
+    return `coalesce(${firstRows.join()}, NULL)`;
+  }
+
   return {
     sql: `
       SELECT
-        (SELECT count(*) FROM ${rowsBefore}) AS before_count,
-        (SELECT count(*) FROM ${rowsAfter}) AS after_count,
-        (SELECT paint_order FROM ${rowsBefore} ORDER BY ${descendingColumns.join()} LIMIT 1)
-          AS previous_paint_order,
-        (SELECT paint_order FROM ${rowsAfter} ORDER BY ${columns.join()} LIMIT 1)
-          AS next_paint_order
+        ${buildCount(listRanges('<'))} AS before_count,
+        ${buildCount(listRanges('>'))} AS after_count,
+        ${buildNeighbor(listRanges('<'), 'DESC')} AS previous_paint_order,
+        ${buildNeighbor(listRanges('>'), 'ASC')} AS next_paint_order
       FROM placements AS target WHERE ${condition.sql} AND paint_order = ?4`,
     parameters: [...condition.parameters, paintOrder],
   };
