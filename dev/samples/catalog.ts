@@ -11,10 +11,10 @@ interface Edition {
 const DEFAULT_DPI = 300;
 const FIRST_EDITION: Edition = {
   logoDpi: 216,
-  dpiByPage: { 3: 96, 7: 240, 8: 118, 12: 72, 13: 212, 18: 264, 21: 180 },
+  dpiByPage: { 3: 96, 7: 240, 8: 118, 12: 72, 13: 212, 18: 264, 21: 180, 22: 640 },
 };
 /** Page 13 is still low and page 16 is newly low. */
-const REVISED_EDITION: Edition = { logoDpi: 432, dpiByPage: { 13: 212, 16: 190 } };
+const REVISED_EDITION: Edition = { logoDpi: 432, dpiByPage: { 13: 212, 16: 190, 22: 640 } };
 
 const PAGE_COUNT = 24;
 const MARGIN = 32;
