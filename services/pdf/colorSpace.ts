@@ -15,7 +15,7 @@ const GRAY = { description: 'DeviceGray', componentCount: 1 };
 const RGB = { description: 'DeviceRGB', componentCount: 3 };
 const CMYK = { description: 'DeviceCMYK', componentCount: 4 };
 
-const PARAMETERLESS_SPACES = new Map<string, ColorSpace>([
+const DEVICE_SPACES = new Map<string, ColorSpace>([
   ['DeviceGray', GRAY],
   ['DeviceRGB', RGB],
   ['DeviceCMYK', CMYK],
@@ -35,6 +35,10 @@ function describeFamily(family: string, detail: string, componentCount: number |
   return { description: detail === '' ? family : `${family} (${detail})`, componentCount };
 }
 
+export function findDeviceColorSpace(value: unknown): ColorSpace | undefined {
+  return DEVICE_SPACES.get(toName(value) ?? '');
+}
+
 /** `findNamedSpace` looks a name up in the `ColorSpace` resources. */
 export function readColorSpace(
   xref: XRef,
@@ -49,7 +53,7 @@ export function readColorSpace(
   const space = xref.fetchIfRef(value);
   const name = toName(space);
   if (name !== null) {
-    const deviceSpace = PARAMETERLESS_SPACES.get(name);
+    const deviceSpace = findDeviceColorSpace(space);
     if (deviceSpace !== undefined) return deviceSpace;
     const namedSpace = findNamedSpace(name);
     return (namedSpace ? null : ABBREVIATED_SPACES.get(name)) ?? readNested(namedSpace);
@@ -79,6 +83,6 @@ export function readColorSpace(
     case 'Lab':
       return describeFamily(family, '', 3);
     default:
-      return PARAMETERLESS_SPACES.get(family) ?? describeFamily(family, '', null);
+      return DEVICE_SPACES.get(family) ?? describeFamily(family, '', null);
   }
 }

@@ -1,34 +1,25 @@
-import type { SlicedTask } from '@/utils/timeSlices';
-
 import {
   BYTE_CLASSES,
-  GREATER_THAN,
-  LEFT_PARENTHESIS,
-  LESS_THAN,
-  MALFORMED,
-  NUMERIC,
-  REGULAR,
+  ByteClass,
+  skipAngleBracketToken,
   skipComment,
-  skipHexString,
+  skipKeyword,
   skipLiteralString,
-  skipRegularBytes,
   skipWhitespace,
-  WHITESPACE,
 } from './contentSyntax';
 import { Operator, OPERATORS_BY_KEYWORD } from './operators';
 import { Cmd, EOF, EvaluatorPreprocessor, Lexer, Stream } from './pdfjs';
 
-const BYTES_PER_STEP = 16_384;
-const OPERATORS_PER_STEP = 16;
 /** No operator that the reader interprets has more operands, or a longer name. */
 const MAX_OPERAND_COUNT = 40;
 const MAX_TOKEN_LENGTH = 4096;
-const NO_OPERATOR = 0;
+/** Below the length at which pdf.js's lexer throws. */
+const MAX_KEYWORD_LENGTH = 64;
+
+export const NO_OPERATOR = 0;
 
 const PERCENT = 0x25;
 const SOLIDUS = 0x2f;
-const LEFT_BRACKET = 0x5b;
-const RIGHT_BRACKET = 0x5d;
 
 /** Operators of one or two bytes, indexed by `firstByte | (secondByte << 8)`. */
 const SHORT_OPERATORS = new Int32Array(65_536);
@@ -38,7 +29,7 @@ for (const [keyword, operator] of OPERATORS_BY_KEYWORD) {
 }
 
 /**
- * Finds operators with a byte loop, which is about 20 times as fast as parsing every token. pdf.js
+ * Finds operators with a byte loop, which is many times as fast as parsing every token. pdf.js
  * parses the operands on request, and every keyword that is not a plain short operator.
  */
 export class ContentScanner {
@@ -60,53 +51,53 @@ export class ContentScanner {
 
   /** Returns the next operator in `mask`, or `NO_OPERATOR` if none starts before `limit`. */
   findOperator(mask: number, limit: number): number {
-    // Hermes reads a local variable much faster than a property or a module constant.
+    // Hermes reads a local variable much faster than a property or an import.
     const { bytes } = this;
+    const { whitespace, numeric, regular, stringStart } = ByteClass;
     const byteClasses = BYTE_CLASSES;
     const shortOperators = SHORT_OPERATORS;
-    const lastSkippedClass = NUMERIC;
-    let { position, nextOperandStart } = this;
+    const skipString = skipLiteralString;
+    let { position } = this;
 
     while (position < limit) {
-      const byte = bytes[position] ?? 0;
-      const byteClass = byteClasses[byte] ?? 0;
-      if (byteClass <= lastSkippedClass) {
-        position++;
+      const byte = bytes[position++] as number;
+      const byteClass = byteClasses[byte] as number;
+      if (byteClass <= numeric) continue;
+
+      const start = position - 1;
+      if (byteClass === stringStart) {
+        position = skipString(bytes, position);
+        // An unterminated string holds the rest of the stream.
+        if (position < 0) position = this.skipMalformedToken(bytes.length);
+        else if (position - start > MAX_TOKEN_LENGTH) this.nextOperandStart = position;
         continue;
       }
-      if (byteClass !== REGULAR) {
-        this.nextOperandStart = nextOperandStart;
-        position = this.skipDelimitedToken(position);
-        nextOperandStart = this.nextOperandStart;
+      if (byteClass !== regular) {
+        position = this.skipDelimitedToken(start);
         continue;
       }
 
-      const start = position;
-      const secondByte = bytes[start + 1] ?? 0;
-      let operator: number;
-      if (byteClasses[secondByte] === WHITESPACE) {
-        position = start + 1;
-        operator = shortOperators[byte] ?? NO_OPERATOR;
-      } else {
-        position = skipRegularBytes(bytes, start + 1);
-        const key = position === start + 2 ? byte | (secondByte << 8) : byte;
-        operator = position <= start + 2 ? (shortOperators[key] ?? NO_OPERATOR) : NO_OPERATOR;
+      const secondByte = bytes[position] as number;
+      let operator = NO_OPERATOR;
+      if (byteClasses[secondByte] === whitespace) {
+        operator = shortOperators[byte] as number;
+      } else if (byteClasses[bytes[++position] as number] === whitespace) {
+        operator = shortOperators[byte | (secondByte << 8)] as number;
       }
       if (operator === NO_OPERATOR) {
-        operator = this.parseKeyword(start, nextOperandStart);
+        operator = this.parseKeyword(start);
         position = this.position;
         if (operator === NO_OPERATOR) continue;
       }
       if ((operator & mask) !== 0) {
-        this.operandStart = nextOperandStart;
+        this.operandStart = this.nextOperandStart;
         this.operandEnd = start;
         this.resumeAt(position);
         return operator;
       }
-      nextOperandStart = position;
+      this.nextOperandStart = position;
     }
     this.position = position;
-    this.nextOperandStart = nextOperandStart;
     return NO_OPERATOR;
   }
 
@@ -144,17 +135,19 @@ export class ContentScanner {
     this.lexer.nextChar();
   }
 
-  /** Sets `position` to the keyword's end. Returns `NO_OPERATOR` for true, false and null. */
-  private parseKeyword(start: number, operandStart: number): number {
-    // pdf.js splits operators that lack a separator ("Qq"), and throws on a long keyword.
-    this.seekLexer(start, Math.min(start + 64, this.bytes.length));
+  /**
+   * Sets `position` to the keyword's end, which need not be a delimiter ("Qq"). Returns
+   * `NO_OPERATOR` for true, false and null.
+   */
+  private parseKeyword(start: number): number {
+    this.seekLexer(start, Math.min(start + MAX_KEYWORD_LENGTH, this.bytes.length));
     const token = this.lexer.getObj();
     this.position = this.stream.pos - (this.lexer.currentChar < 0 ? 0 : 1);
     if (!(token instanceof Cmd)) return NO_OPERATOR;
 
     const operator = OPERATORS_BY_KEYWORD.get(token.cmd);
     if (operator === undefined && this.compatibilityDepth === 0) this.hasSyntaxError = true;
-    if (this.lastNamePosition < operandStart) {
+    if (this.lastNamePosition < this.nextOperandStart) {
       if (operator === Operator.setFillPattern) return Operator.setFillColor;
       if (operator === Operator.setStrokePattern) return Operator.setStrokeColor;
     }
@@ -164,26 +157,16 @@ export class ContentScanner {
   private skipDelimitedToken(start: number): number {
     const { bytes } = this;
     const byte = bytes[start];
-    let end = MALFORMED;
-    if (byte === LEFT_PARENTHESIS) {
-      end = skipLiteralString(bytes, start + 1);
-      // An unterminated string holds the rest of the stream.
-      if (end === MALFORMED) return this.skipMalformedToken(bytes.length);
-    } else if (byte === SOLIDUS) {
-      this.lastNamePosition = start;
-      end = skipRegularBytes(bytes, start + 1);
-    } else if (byte === LEFT_BRACKET || byte === RIGHT_BRACKET) {
-      return start + 1;
-    } else if (byte === LESS_THAN || byte === GREATER_THAN) {
-      if (bytes[start + 1] === byte) return start + 2;
-      if (byte === LESS_THAN) end = skipHexString(bytes, start + 1);
-    } else if (byte === PERCENT) {
-      end = skipComment(bytes, start);
-      if (skipWhitespace(bytes, this.nextOperandStart) === start) this.nextOperandStart = end;
-      return end;
+    if (byte === PERCENT) {
+      const commentEnd = skipComment(bytes, start);
+      if (skipWhitespace(bytes, this.nextOperandStart) === start)
+        this.nextOperandStart = commentEnd;
+      return commentEnd;
     }
-    if (end === MALFORMED) return this.skipMalformedToken(start + 1);
-    // Keeps a huge token, such as inline metadata, away from pdf.js's lexer.
+    if (byte === SOLIDUS) this.lastNamePosition = start;
+    const end =
+      byte === SOLIDUS ? skipKeyword(bytes, start + 1) : skipAngleBracketToken(bytes, start);
+    if (end < 0) return this.skipMalformedToken(start + 1);
     if (end - start > MAX_TOKEN_LENGTH) this.nextOperandStart = end;
     return end;
   }
@@ -193,32 +176,4 @@ export class ContentScanner {
     this.nextOperandStart = end;
     return end;
   }
-}
-
-export interface OperatorHandler {
-  /** The operators that matter in the handler's current state. */
-  readonly operatorMask: number;
-  /** For `inlineImage`, the handler moves the scanner past the image. */
-  handleOperator(operator: number, scanner: ContentScanner): void;
-}
-
-/** Passes the operators that matter to `handler`. Returns false if the syntax is invalid. */
-export function* scanContentStream(
-  bytes: Uint8Array,
-  handler: OperatorHandler,
-): SlicedTask<boolean> {
-  const scanner = new ContentScanner(bytes);
-  const compatibilityMask = Operator.beginCompatibility | Operator.endCompatibility;
-  while (scanner.position < bytes.length) {
-    const limit = Math.min(scanner.position + BYTES_PER_STEP, bytes.length);
-    for (let count = 0; count < OPERATORS_PER_STEP; count++) {
-      const operator = scanner.findOperator(handler.operatorMask | compatibilityMask, limit);
-      if (operator === NO_OPERATOR) break;
-      if (operator === Operator.beginCompatibility) scanner.changeCompatibilityDepth(1);
-      else if (operator === Operator.endCompatibility) scanner.changeCompatibilityDepth(-1);
-      else handler.handleOperator(operator, scanner);
-    }
-    yield;
-  }
-  return !scanner.hasSyntaxError && !scanner.hasTrailingOperands();
 }

@@ -1,83 +1,90 @@
-/** Skips the tokens of a content stream without building their values (ISO 32000, 7.2 and 7.3). */
+/**
+ * Skips the tokens of a content stream without building their values (ISO 32000, 7.2 and 7.3).
+ * The loops cast an element that is known to exist: `??` doubles their time on Hermes.
+ */
 
-export const WHITESPACE = 0;
-/** Part of a number. */
-export const NUMERIC = 1;
-/** Any other byte that can continue a keyword or a name. */
-export const REGULAR = 2;
-export const DELIMITER = 3;
+export const ByteClass = {
+  whitespace: 0,
+  /** `[` and `]`, which group operands and hide no operator. */
+  bracket: 1,
+  /** Any byte of a number. */
+  numeric: 2,
+  /** Any other byte that can continue a keyword or a name. */
+  regular: 3,
+  stringStart: 4,
+  otherDelimiter: 5,
+} as const;
 
-export const BYTE_CLASSES = new Uint8Array(256).fill(REGULAR);
+export const BYTE_CLASSES = new Uint8Array(256).fill(ByteClass.regular);
 for (const [byteClass, characters] of [
-  [WHITESPACE, '\0\t\n\f\r '],
-  [NUMERIC, '0123456789+-.'],
-  [DELIMITER, '()<>[]{}/%'],
+  [ByteClass.whitespace, '\0\t\n\f\r '],
+  [ByteClass.bracket, '[]'],
+  [ByteClass.numeric, '0123456789+-.'],
+  [ByteClass.stringStart, '('],
+  [ByteClass.otherDelimiter, ')<>{}/%'],
 ] as const) {
   for (const character of characters) BYTE_CLASSES[character.charCodeAt(0)] = byteClass;
 }
 
-const LINE_FEED = 0x0a;
-const CARRIAGE_RETURN = 0x0d;
-const BACKSLASH = 0x5c;
-export const LEFT_PARENTHESIS = 0x28;
+function createByteSet(isMember: (byte: number) => boolean): Uint8Array {
+  return Uint8Array.from({ length: 256 }, (_, byte) => Number(isMember(byte)));
+}
+
+const WHITESPACE_BYTES = createByteSet((byte) => BYTE_CLASSES[byte] === ByteClass.whitespace);
+const KEYWORD_BYTES = createByteSet(
+  (byte) => BYTE_CLASSES[byte] === ByteClass.regular || BYTE_CLASSES[byte] === ByteClass.numeric,
+);
+const COMMENT_BYTES = createByteSet((byte) => !/[\r\n]/.test(String.fromCharCode(byte)));
+const HEX_STRING_BYTES = createByteSet(
+  (byte) => WHITESPACE_BYTES[byte] === 1 || /[\da-f]/i.test(String.fromCharCode(byte)),
+);
+
+const LEFT_PARENTHESIS = 0x28;
 const RIGHT_PARENTHESIS = 0x29;
-export const LESS_THAN = 0x3c;
-export const GREATER_THAN = 0x3e;
+const BACKSLASH = 0x5c;
+const LESS_THAN = 0x3c;
+const GREATER_THAN = 0x3e;
 
-const IS_HEX_STRING_BYTE = new Uint8Array(256);
-for (const character of '0123456789abcdefABCDEF\0\t\n\f\r ') {
-  IS_HEX_STRING_BYTE[character.charCodeAt(0)] = 1;
-}
-
-/** Returned instead of an end position if the token is malformed. */
-export const MALFORMED = -1;
-
-export function getByteClass(byte: number | undefined): number {
-  return BYTE_CLASSES[byte ?? 0] ?? WHITESPACE;
-}
-
-export function skipWhitespace(bytes: Uint8Array, start: number): number {
+function skipByteSet(byteSet: Uint8Array, bytes: Uint8Array, start: number): number {
+  const { length } = bytes;
   let position = start;
-  while (position < bytes.length && getByteClass(bytes[position]) === WHITESPACE) position++;
+  while (position < length && byteSet[bytes[position] as number] === 1) position++;
   return position;
 }
 
+export function skipWhitespace(bytes: Uint8Array, start: number): number {
+  return skipByteSet(WHITESPACE_BYTES, bytes, start);
+}
+
 /** Returns the end of the keyword or name that continues at `start`. */
-export function skipRegularBytes(bytes: Uint8Array, start: number): number {
-  const byteClasses = BYTE_CLASSES;
-  for (let position = start; ; position++) {
-    const byteClass = byteClasses[bytes[position] ?? 0];
-    if (byteClass === WHITESPACE || byteClass === DELIMITER) return position;
-  }
+export function skipKeyword(bytes: Uint8Array, start: number): number {
+  return skipByteSet(KEYWORD_BYTES, bytes, start);
 }
 
 export function skipComment(bytes: Uint8Array, start: number): number {
-  const { length } = bytes;
-  for (let position = start; position < length; position++) {
-    const byte = bytes[position];
-    if (byte === LINE_FEED || byte === CARRIAGE_RETURN) return position;
-  }
-  return length;
+  return skipByteSet(COMMENT_BYTES, bytes, start);
 }
 
-/** `start` follows the opening parenthesis. */
+/** `start` follows the opening parenthesis. Returns -1 if the string does not end. */
 export function skipLiteralString(bytes: Uint8Array, start: number): number {
-  const { length } = bytes;
   let depth = 1;
-  for (let position = start; position < length; position++) {
+  for (let position = start; ; position++) {
     const byte = bytes[position];
+    if (byte === undefined) return -1;
+    if (byte > BACKSLASH) continue;
     if (byte === RIGHT_PARENTHESIS) {
       if (--depth === 0) return position + 1;
     } else if (byte === LEFT_PARENTHESIS) depth++;
     else if (byte === BACKSLASH) position++;
   }
-  return MALFORMED;
 }
 
-/** `start` follows the opening angle bracket. */
-export function skipHexString(bytes: Uint8Array, start: number): number {
-  const isHexStringByte = IS_HEX_STRING_BYTE;
-  let position = start;
-  while (isHexStringByte[bytes[position] ?? LESS_THAN] === 1) position++;
-  return bytes[position] === GREATER_THAN ? position + 1 : MALFORMED;
+/** Skips `<<`, `>>` or a hexadecimal string. Returns -1 if none of them is at `start`. */
+export function skipAngleBracketToken(bytes: Uint8Array, start: number): number {
+  const byte = bytes[start];
+  if (byte !== LESS_THAN && byte !== GREATER_THAN) return -1;
+  if (bytes[start + 1] === byte) return start + 2;
+  if (byte === GREATER_THAN) return -1;
+  const end = skipByteSet(HEX_STRING_BYTES, bytes, start + 1);
+  return bytes[end] === GREATER_THAN ? end + 1 : -1;
 }

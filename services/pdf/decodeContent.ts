@@ -1,17 +1,14 @@
-import { Inflate } from 'fflate';
-
 import type { SlicedTask } from '@/utils/timeSlices';
 
+import { getDataRange } from './fileStream';
 import { readFilters } from './filters';
+import { inflate } from './inflate';
 import { checkLimit, type LimitCounter } from './limits';
 import type { PdfDocument } from './pdfDocument';
 import { BaseStream, DecodeStream, Lexer, Parser, PredictorStream, Stream } from './pdfjs';
 import { toDict, toList } from './pdfObjects';
 
 const READ_LENGTH = 65_536;
-/** Deflate expands at most 1032 times, so one step produces at most about 1 MB. */
-const INFLATE_STEP_LENGTH = 1024;
-const ZLIB_HEADER_LENGTH = 2;
 const STREAM_SEPARATOR = Uint8Array.of(0x0a);
 const PDFJS_FILTERS = new Set(['ASCIIHexDecode', 'ASCII85Decode', 'LZWDecode', 'RunLengthDecode']);
 
@@ -37,6 +34,7 @@ class ChunkList {
 }
 
 function* joinChunks(chunks: Uint8Array[]): SlicedTask<Uint8Array> {
+  if (chunks.length === 1 && chunks[0] !== undefined) return chunks[0];
   const bytes = new Uint8Array(chunks.reduce((length, chunk) => length + chunk.length, 0));
   let offset = 0;
   for (const chunk of chunks) {
@@ -45,23 +43,6 @@ function* joinChunks(chunks: Uint8Array[]): SlicedTask<Uint8Array> {
     if (offset % READ_LENGTH < chunk.length) yield;
   }
   return bytes;
-}
-
-/** Uses fflate because pdf.js's `FlateStream` ends silently at damage and cannot be suspended. */
-function* inflate(input: Uint8Array, output: ChunkList): SlicedTask {
-  const [method = 0, flags = 0] = input;
-  const hasZlibHeader = (method & 0x0f) === 8 && (method * 256 + flags) % 31 === 0;
-  if (!hasZlibHeader || input.length <= ZLIB_HEADER_LENGTH) {
-    throw new Error(`Invalid zlib header ${method}, ${flags}`);
-  }
-  const inflater = new Inflate((chunk) => output.append(chunk));
-  // A final push discards its output if the data is truncated, so it gets only the last byte.
-  const lastIndex = input.length - 1;
-  for (let offset = ZLIB_HEADER_LENGTH; offset < lastIndex; offset += INFLATE_STEP_LENGTH) {
-    inflater.push(input.subarray(offset, Math.min(offset + INFLATE_STEP_LENGTH, lastIndex)));
-    yield;
-  }
-  inflater.push(input.subarray(lastIndex), true);
 }
 
 function* drainDecoder(
@@ -87,9 +68,10 @@ function* applyFilter(
 ): SlicedTask {
   if (filter === 'FlateDecode') {
     const predictor = toDict(parameters)?.get('Predictor');
-    if (typeof predictor !== 'number' || predictor <= 1) return yield* inflate(input, output);
+    if (typeof predictor !== 'number' || predictor <= 1)
+      return yield* inflate(input, (chunk) => output.append(chunk));
     const inflated = new ChunkList(pageBytes);
-    yield* inflate(input, inflated);
+    yield* inflate(input, (chunk) => inflated.append(chunk));
     const rows = new Stream(yield* joinChunks(inflated.chunks));
     yield* drainDecoder(new PredictorStream(rows, inflated.length, parameters), output, pageBytes);
   } else if (PDFJS_FILTERS.has(filter)) {
@@ -109,7 +91,7 @@ function* readEncodedData(
   stream: BaseStream,
   output: ChunkList,
 ): SlicedTask {
-  const { start, end } = document.getDataRange(stream);
+  const { start, end } = getDataRange(stream);
   for (let offset = start; offset < end; offset += READ_LENGTH) {
     output.append(document.bytes.readRange(offset, Math.min(READ_LENGTH, end - offset)));
     yield;

@@ -1,6 +1,5 @@
 import type { SlicedTask } from '@/utils/timeSlices';
 
-import { scanContentStream } from './contentScanner';
 import { decodeContent } from './decodeContent';
 import {
   type DisplayList,
@@ -15,6 +14,7 @@ import type { Dict } from './pdfjs';
 import { toDict } from './pdfObjects';
 import { ResourceReader, type ResourceScope } from './resourceReader';
 import { type Form, PARSE_FAILURE, type Type3Font } from './resourceTypes';
+import { scanContentStream } from './scanContentStream';
 
 export interface LoadedContent {
   items: DisplayList;

@@ -1,4 +1,4 @@
-import type { ContentScanner, OperatorHandler } from './contentScanner';
+import type { ContentScanner } from './contentScanner';
 import type { DisplayItem, PaintSlot, PaintState } from './displayList';
 import { type ImageFacts, readImageDictionary } from './imageFacts';
 import { readInlineImage } from './inlineImage';
@@ -10,6 +10,7 @@ import { Name } from './pdfjs';
 import { decodeName, toName } from './pdfObjects';
 import { findResource, type ResourceReader, type ResourceScope } from './resourceReader';
 import type { Failure } from './resourceTypes';
+import type { OperatorHandler } from './scanContentStream';
 import {
   appendTransform,
   IDENTITY_CHAIN,

@@ -3,15 +3,21 @@ import { BaseStream, type Dict } from './pdfjs';
 
 const NO_BYTES = new Uint8Array(0);
 
-export interface ByteRange {
-  start: number;
-  end: number;
+export class ByteRange {
+  constructor(
+    readonly start: number,
+    readonly end: number,
+  ) {}
 }
 
-export interface PdfFile {
-  blocks: BlockCache;
-  /** Where each stream's encoded data lies. pdf.js hides that behind its decoders. */
-  dataRanges: WeakMap<Dict, ByteRange>;
+/** The dictionary key under which a stream's encoded data is kept. No PDF name can spell it. */
+const DATA_KEY = '\u0100data';
+
+/** Returns where a stream's encoded data lies in the file. pdf.js hides that behind decoders. */
+export function getDataRange(stream: BaseStream): ByteRange {
+  const data = stream.dict.getRaw(DATA_KEY);
+  if (!(data instanceof ByteRange)) throw new Error('The stream lies inside an object stream');
+  return data;
 }
 
 /** A pdf.js stream over part of a file. pdf.js's own `ChunkedStream` allocates the whole file. */
@@ -21,7 +27,7 @@ export class FileStream extends BaseStream {
   private blockEnd = 0;
 
   constructor(
-    private readonly file: PdfFile,
+    private readonly blocks: BlockCache,
     readonly start: number,
     readonly end: number,
   ) {
@@ -42,7 +48,7 @@ export class FileStream extends BaseStream {
     if (position >= this.blockEnd || position < this.blockStart) {
       if (position < 0 || position >= this.end) return -1;
       this.blockStart = position - (position % BLOCK_LENGTH);
-      this.block = this.file.blocks.getBlock(this.blockStart);
+      this.block = this.blocks.getBlock(this.blockStart);
       this.blockEnd = Math.min(this.blockStart + BLOCK_LENGTH, this.end);
     }
     this.pos = position + 1;
@@ -54,7 +60,7 @@ export class FileStream extends BaseStream {
     const end = length ? Math.min(start + length, this.end) : this.end;
     if (start < 0 || end <= start) return NO_BYTES;
     this.pos = end;
-    return this.file.blocks.readRange(start, end - start);
+    return this.blocks.readRange(start, end - start);
   }
 
   override reset(): void {
@@ -62,12 +68,12 @@ export class FileStream extends BaseStream {
   }
 
   override makeSubStream(start: number, length?: number, dict?: Dict | null): FileStream {
-    const { byteLength } = this.file.blocks;
+    const { byteLength } = this.blocks;
     const end = length === undefined ? byteLength : Math.min(start + length, byteLength);
-    const stream = new FileStream(this.file, start, end);
+    const stream = new FileStream(this.blocks, start, end);
     if (dict) {
       stream.dict = dict;
-      this.file.dataRanges.set(dict, { start, end });
+      dict.set(DATA_KEY, new ByteRange(start, end));
     }
     return stream;
   }

@@ -1,6 +1,7 @@
 import type { PixelSize } from '@/domain/advisories';
 
 import { type ColorSpace, UNKNOWN_COLOR_SPACE } from './colorSpace';
+import { getDataRange } from './fileStream';
 import { readFilters } from './filters';
 import { computeImageFingerprint } from './imageFingerprint';
 import type { PdfDocument } from './pdfDocument';
@@ -64,7 +65,7 @@ export function readImageXObject(
 ): ImageFacts {
   const { dict } = stream;
   const image = readImageDictionary(dict, readColorSpace);
-  const dataRange = document.getDataRange(stream);
+  const dataRange = getDataRange(stream);
   const softMask = dict.get('SMask');
   const mask = softMask instanceof BaseStream ? softMask : dict.get('Mask');
 

@@ -20,7 +20,7 @@ function updateHash(previousHash: number, bytes: Uint8Array): number {
   const { length } = bytes;
   let hash = previousHash;
   for (let index = 0; index < length; index++) {
-    hash = Math.imul(hash ^ (bytes[index] ?? 0), FNV_PRIME);
+    hash = Math.imul(hash ^ (bytes[index] as number), FNV_PRIME);
   }
   return hash;
 }

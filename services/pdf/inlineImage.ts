@@ -1,7 +1,7 @@
 import { strFromU8 } from 'fflate';
 
-import { getByteClass, NUMERIC, REGULAR, skipWhitespace } from './contentSyntax';
-import { type ImageFacts } from './imageFacts';
+import { skipKeyword, skipWhitespace } from './contentSyntax';
+import type { ImageFacts } from './imageFacts';
 import { Cmd, Dict, EvaluatorPreprocessor, Lexer, Name, Parser, Stream } from './pdfjs';
 import { toPositiveInteger } from './pdfObjects';
 
@@ -49,8 +49,7 @@ function computeDataLength(dict: Dict, image: ImageFacts): number | null {
 }
 
 function isEndKeyword(bytes: Uint8Array, position: number): boolean {
-  const nextClass = getByteClass(bytes[position + 2]);
-  const isDelimited = nextClass !== REGULAR && nextClass !== NUMERIC;
+  const isDelimited = skipKeyword(bytes, position) === position + 2;
   return bytes[position] === LETTER_E && bytes[position + 1] === LETTER_I && isDelimited;
 }
 

@@ -2,9 +2,9 @@ import type { ByteSource } from '@/services/platform';
 
 import { BlockCache } from './blockCache';
 import { findHeaderOffset, findXrefOffset } from './fileMarkers';
-import { type ByteRange, FileStream, type PdfFile } from './fileStream';
+import { FileStream } from './fileStream';
 import { checkLimit } from './limits';
-import { type BaseStream, type Dict, PasswordException, type XRef } from './pdfjs';
+import { type Dict, PasswordException, type XRef } from './pdfjs';
 import { PdfReadError } from './pdfReader';
 import { createScanningXref, RepairingXref } from './repairingXref';
 
@@ -12,24 +12,14 @@ import { createScanningXref, RepairingXref } from './repairingXref';
 export class PdfDocument {
   readonly xref: XRef;
   readonly catalog: Dict;
-  private readonly file: PdfFile;
+  readonly bytes: BlockCache;
   private sourceFailure: { error: unknown } | null = null;
 
   /** Throws `PdfReadError`, or the error that `source` threw. */
   constructor(source: ByteSource) {
-    this.file = { blocks: new BlockCache(this.observeSource(source)), dataRanges: new WeakMap() };
+    this.bytes = new BlockCache(this.observeSource(source));
     this.xref = this.readXref();
     this.catalog = this.xref.getCatalogObj();
-  }
-
-  get bytes(): ByteSource {
-    return this.file.blocks;
-  }
-
-  getDataRange(stream: BaseStream): ByteRange {
-    const range = this.file.dataRanges.get(stream.dict);
-    if (range === undefined) throw new Error('The stream lies inside an object stream');
-    return range;
   }
 
   /** pdf.js catches most errors, which would make a failed read of the source look like damage. */
@@ -74,7 +64,7 @@ export class PdfDocument {
     if (headerOffset === null) {
       throw new PdfReadError({ code: 'notPdf' }, 'The file has no %PDF- header');
     }
-    const stream = new FileStream(this.file, headerOffset, byteLength);
+    const stream = new FileStream(this.bytes, headerOffset, byteLength);
 
     const xrefOffset = findXrefOffset(this.bytes);
     if (xrefOffset !== null) {

@@ -1,4 +1,9 @@
-import { type ColorSpace, readColorSpace, UNKNOWN_COLOR_SPACE } from './colorSpace';
+import {
+  type ColorSpace,
+  findDeviceColorSpace,
+  readColorSpace,
+  UNKNOWN_COLOR_SPACE,
+} from './colorSpace';
 import { readImageXObject } from './imageFacts';
 import { OptionalContent } from './optionalContent';
 import type { PdfDocument } from './pdfDocument';
@@ -43,7 +48,7 @@ export class ResourceReader {
   private readonly shadings = new Map<unknown, Shading | Failure>();
   private readonly fonts = new Map<unknown, Type3Font | Failure | null>();
   private readonly graphicsStates = new Map<unknown, GraphicsStateParameters | Failure>();
-  private readonly colorSpaces = new Map<unknown, ColorSpace | Failure>();
+  private readonly colorSpaces = new Map<number, ColorSpace>();
 
   constructor(private readonly document: PdfDocument) {
     this.optionalContent = new OptionalContent(document);
@@ -113,13 +118,20 @@ export class ResourceReader {
   }
 
   getColorSpace(value: unknown, scope: ResourceScope): ColorSpace {
+    return findDeviceColorSpace(value) ?? this.resolveColorSpace(value, scope);
+  }
+
+  private resolveColorSpace(value: unknown, scope: ResourceScope): ColorSpace {
     const { document } = this;
-    const findNamedSpace = (name: string) => findResource(scope, 'ColorSpace', name);
-    const read = () => readColorSpace(document.xref, value, findNamedSpace);
     // The meaning of a direct name depends on `scope`, so only references are cached.
-    if (!(value instanceof Ref)) return document.readOrElse(read, UNKNOWN_COLOR_SPACE);
-    const colorSpace = this.getCached(this.colorSpaces, value, read);
-    return 'kind' in colorSpace ? UNKNOWN_COLOR_SPACE : colorSpace;
+    const cacheKey = value instanceof Ref ? value.num : null;
+    let colorSpace = cacheKey === null ? undefined : this.colorSpaces.get(cacheKey);
+    colorSpace ??= document.readOrElse(
+      () => readColorSpace(document.xref, value, (name) => findResource(scope, 'ColorSpace', name)),
+      UNKNOWN_COLOR_SPACE,
+    );
+    if (cacheKey !== null) this.colorSpaces.set(cacheKey, colorSpace);
+    return colorSpace;
   }
 
   private readForm(stream: unknown): Form {
