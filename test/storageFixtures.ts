@@ -21,6 +21,10 @@ export const PLACEMENT_QUERIES = PLACEMENT_FILTERS.flatMap((filter) =>
 );
 
 export const LOGO_IMAGE_KEY = '7 0';
+export const IMAGE_QUERIES = PLACEMENT_QUERIES.map((query) => ({
+  ...query,
+  imageKey: LOGO_IMAGE_KEY,
+}));
 
 /** Three pages with every band. The logo is at paint orders 1, 3, 5 and 7. */
 export const MIXED_PLACEMENTS = assignPaintOrder([
@@ -62,4 +66,23 @@ export async function storeAudit(
 export async function listAuditIds(repository: AuditRepository, search = ''): Promise<string[]> {
   const entries = await repository.listAudits(search, ALL_ROWS);
   return entries.map(({ id }) => id);
+}
+
+/** Makes every placement query, so that two repositories can be compared. */
+export function readEveryList(
+  repository: AuditRepository,
+  auditId: string,
+  range: RowRange,
+  paintOrder: number,
+): Promise<unknown[]> {
+  return Promise.all([
+    ...[...PLACEMENT_QUERIES, ...IMAGE_QUERIES].flatMap((query) => [
+      repository.listPlacements(auditId, query, range),
+      repository.getPlacementPosition(auditId, query, paintOrder),
+    ]),
+    ...PLACEMENT_QUERIES.map((query) => repository.listImageGroups(auditId, query, range)),
+    repository.listImagePageIndexes(auditId, LOGO_IMAGE_KEY),
+    repository.listPagePlacements(auditId, 2, range.limit),
+    repository.listPagesToFix(auditId, range.limit),
+  ]);
 }

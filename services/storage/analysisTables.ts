@@ -10,7 +10,7 @@ import { encodePage, encodePlacement, FILTER_RANKS } from './placementRows';
 import { parseRow } from './rowValidation';
 
 /** Small enough that encoding one batch fits in a time slice on Hermes. */
-const INSERT_BATCH_SIZE = 500;
+export const INSERT_BATCH_SIZE = 500;
 
 /** These have no foreign key, because SQLite empties a table that has one row by row. */
 const DEPENDENT_TABLES = ['pages', 'placements', 'image_groups', 'pages_to_fix'];

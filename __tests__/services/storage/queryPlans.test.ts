@@ -5,6 +5,7 @@ import type { AuditRepository } from '@/services/storage/auditRepository';
 import { createSqlJsDatabase } from '@/test/sqlJsConnection';
 import {
   createSqlRepository,
+  IMAGE_QUERIES,
   LOGO_IMAGE_KEY,
   PLACEMENT_QUERIES,
   storeAudit,
@@ -12,7 +13,6 @@ import {
 
 const AUDIT_ID = 'audit';
 const FIRST_PAGE = { offset: 0, limit: 50 };
-const IMAGE_QUERIES = PLACEMENT_QUERIES.map((query) => ({ ...query, imageKey: LOGO_IMAGE_KEY }));
 
 const planSchema = z.array(z.object({ detail: z.string() }));
 
