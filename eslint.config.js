@@ -87,6 +87,8 @@ module.exports = defineConfig([
       ],
     },
   },
+  // `XRef.fetch` is pdf.js's object lookup.
+  { files: ['services/pdf/repairingXref.ts'], rules: { 'no-restricted-properties': 'off' } },
   restrictImports(['index.ts'], []),
   restrictImports(['App.tsx', 'navigation/**', 'screens/**'], ['services/device']),
   restrictImports(['components/**'], ['screens', 'services/device']),

@@ -3,15 +3,16 @@ import type { ExternalFiles } from '@/test/memoryFileDirectory';
 import { registerRootComponent } from 'expo';
 
 import { createBrowserServices } from './browserServices';
+import { injectFault } from './faults';
 import { importSamples } from './samples/importSamples';
 
 async function startPreview(): Promise<void> {
   const externalFiles: ExternalFiles = new Map();
   const services = await createBrowserServices(externalFiles);
-  if (new URLSearchParams(location.search).has('samples')) {
-    await importSamples(services, externalFiles);
-  }
-  registerRootComponent(() => <App services={services} />);
+  const parameters = new URLSearchParams(location.search);
+  if (parameters.has('samples')) await importSamples(services, externalFiles);
+  const appServices = injectFault(services, parameters.get('fault'));
+  registerRootComponent(() => <App services={appServices} />);
 }
 
 void startPreview();

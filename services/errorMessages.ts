@@ -14,6 +14,7 @@ import {
   type ReaderLimit,
 } from './pdf/pdfReader';
 import { StorageError, type StorageErrorCode } from './storage/auditRepository';
+import { isDiskFullError } from './storage/diskFull';
 
 export type ErrorCategory =
   'file' | 'security' | 'limit' | 'diskFull' | 'database' | 'missing' | 'unexpected';
@@ -127,7 +128,7 @@ export function describeError(error: unknown): ErrorDescription {
   if (error instanceof FileAccessError) {
     return error.code === 'diskFull' ? DISK_FULL : UNREADABLE_FILE;
   }
-  return UNEXPECTED_ERROR;
+  return isDiskFullError(error) ? DISK_FULL : UNEXPECTED_ERROR;
 }
 
 /** True if repeating the operation cannot succeed. */
