@@ -51,10 +51,10 @@ export async function forEachPlacementBatch(
       offset,
       limit,
     });
-    if (placements.length < limit) {
+    if (placements[limit - 1]?.paintOrder !== offset + limit - 1) {
       throw new StorageError(
         'invalidRow',
-        `forEachPlacementBatch: audit ${auditId} has fewer placements than rowCount ${rowCount}`,
+        `forEachPlacementBatch: audit ${auditId} lacks a placement at or after offset ${offset}`,
       );
     }
     await checkpoint();

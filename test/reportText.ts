@@ -7,10 +7,13 @@ import {
   PDFName,
   type PDFObject,
   PDFRawStream,
+  PDFString,
   StandardFonts,
 } from 'pdf-lib/cjs';
 
-const TEXT_OPERATORS = /\/(\w+) [\d.]+ Tf[^<]*<(\w*)> Tj/g;
+import { saveExportableAudit } from './exportableAudit';
+
+const TEXT_OPERATORS = /\/(\w+) [\d.]+ Tf|\(([^)]*)\)Tj/g;
 const UNICODE_MAPPINGS = /<(\w{4})> <(\w+)>/g;
 
 function decodeStream(stream: PDFObject | undefined): string {
@@ -43,8 +46,24 @@ export async function readReportPages(bytes: Uint8Array): Promise<string[][]> {
   return document.getPages().map(({ node }) => {
     const streamRefs = node.lookup(PDFName.Contents, PDFArray).asArray();
     const content = streamRefs.map((ref) => decodeStream(document.context.lookup(ref))).join('\n');
-    return [...content.matchAll(TEXT_OPERATORS)].map(([, fontName, hexCodes = '']) =>
-      hexCodes.replace(fontName === 'Unicode' ? /..../g : /../g, (code) => texts.get(code) ?? ''),
-    );
+    const lines: string[] = [];
+    let codePattern = /../g;
+    for (const [, fontName, literal = ''] of content.matchAll(TEXT_OPERATORS)) {
+      if (fontName) {
+        codePattern = fontName === 'Unicode' ? /..../g : /../g;
+      } else {
+        const hexCodes = Buffer.from(PDFString.of(literal).asBytes()).toString('hex').toUpperCase();
+        lines.push(hexCodes.replace(codePattern, (code) => texts.get(code) ?? ''));
+      }
+    }
+    return lines;
   });
+}
+
+/** Saves and exports an audit, and returns the lines of text on each page of its report. */
+export async function exportReportPages(
+  ...audit: Parameters<typeof saveExportableAudit>
+): Promise<string[][]> {
+  const { exportBytes } = await saveExportableAudit(...audit);
+  return readReportPages(await exportBytes('pdf'));
 }

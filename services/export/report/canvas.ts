@@ -14,6 +14,9 @@ export interface PaintStyle {
   strokeWidth?: number;
 }
 
+const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
+export type Alignment = keyof typeof ALIGNMENT_FRACTIONS;
+
 export const LINE_HEIGHT = 1.35;
 /** Helvetica's capital height, as a fraction of the font size. */
 const CAP_HEIGHT = 0.72;
@@ -93,6 +96,8 @@ export function measureHeight(lines: readonly TextLine[]): number {
  */
 export class Canvas {
   private readonly operators: string[];
+  /** The fill color and font that are in effect, or null if they must be set again. */
+  private textState: string | null = null;
 
   constructor(height: number) {
     this.operators = [`q 1 0 0 -1 0 ${height} cm 1 J 1 j`];
@@ -107,12 +112,14 @@ export class Canvas {
     const strokeState = stroke ? `${formatColor(stroke)} RG ${strokeWidth} w ` : '';
     const strokeOperator = fill ? 'B' : 'S';
     this.operators.push(`${fillState}${strokeState}${path}${stroke ? strokeOperator : 'f'}`);
+    this.textState = null;
   }
 
   withClip(path: string, draw: () => void): void {
     this.operators.push(`q ${path}W n`);
     draw();
     this.operators.push('Q');
+    this.textState = null;
   }
 
   /** Maps the unit square of an image or form XObject to `bounds`. */
@@ -128,10 +135,14 @@ export class Canvas {
   }
 
   /** `x` is the left edge of the text, and its capitals are centered on `centerY`. */
-  drawText({ style, fontName, hexCodes }: TextLine, x: number, centerY: number): void {
+  drawText({ style, fontName, codes }: TextLine, x: number, centerY: number): void {
     const color = formatColor(style.color);
+    const state = `${color} rg /${fontName} ${style.size} Tf`;
+    if (state !== this.textState) this.operators.push(state);
+    this.textState = state;
+
     const origin = `${formatOperand(x)} ${formatOperand(centerY + (style.size * CAP_HEIGHT) / 2)}`;
-    const text = `${color} rg BT /${fontName} ${style.size} Tf 1 0 0 -1 ${origin} Tm <${hexCodes}> Tj ET`;
+    const text = `BT 1 0 0 -1 ${origin} Tm(${codes})Tj ET`;
     this.operators.push(
       fontName === 'Unicode' && style.isBold
         ? `q ${color} RG ${formatOperator('w', style.size * BOLD_STROKE_WIDTH)}2 Tr ${text} Q`
@@ -155,6 +166,3 @@ export class Canvas {
     return y;
   }
 }
-
-const ALIGNMENT_FRACTIONS = { left: 0, center: 0.5, right: 1 };
-export type Alignment = keyof typeof ALIGNMENT_FRACTIONS;

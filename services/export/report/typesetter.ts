@@ -18,17 +18,25 @@ export interface TextStyle {
 export interface TextLine {
   style: TextStyle;
   fontName: FontName;
-  /** Character codes in hexadecimal. */
-  hexCodes: string;
+  /** The character codes, as the body of a PDF literal string. */
+  codes: string;
   width: number;
 }
 
 type FontName = 'Regular' | 'Bold' | 'Unicode';
 
 interface Glyph {
-  hexCode: string;
+  code: string;
   /** At a font size of 1. */
   width: number;
+}
+
+/** A literal string is half as long as a hexadecimal one, and compression dominates build time. */
+function escapeBytes(bytes: Uint8Array): string {
+  return String.fromCharCode(...bytes).replace(
+    /[()\\\r\n]/g,
+    (character) => `\\${character.charCodeAt(0).toString(8).padStart(3, '0')}`,
+  );
 }
 
 /** Caches each character: pdf-lib's own measuring is slow, and kerns text that it draws unkerned. */
@@ -49,7 +57,7 @@ class GlyphTable {
       const isSupported = this.codePoints.has(character.codePointAt(0) ?? 0);
       const text = isSupported ? character : REPLACEMENT_CHARACTER;
       glyph = {
-        hexCode: this.font.encodeText(text).asString(),
+        code: escapeBytes(this.font.encodeText(text).asBytes()),
         width: this.font.widthOfTextAtSize(text, 1),
       };
       this.glyphs.set(character, glyph);
@@ -95,6 +103,9 @@ export class Typesetter {
   wrapText(text: string, style: TextStyle, maxWidth: number, maxLineCount = Infinity): TextLine[] {
     let remainder = normalizeText(text);
     const table = this.selectTable(remainder, style);
+    const wholeLine = encodeLine(remainder, style, table);
+    if (wholeLine.width <= maxWidth) return [wholeLine];
+
     const lines: TextLine[] = [];
     do {
       let length = findLineBreak(remainder, table, maxWidth / style.size);
@@ -117,14 +128,14 @@ export class Typesetter {
 }
 
 function encodeLine(text: string, style: TextStyle, table: GlyphTable): TextLine {
-  let hexCodes = '';
+  let codes = '';
   let width = 0;
   for (const character of text) {
     const glyph = table.getGlyph(character);
-    hexCodes += glyph.hexCode;
+    codes += glyph.code;
     width += glyph.width;
   }
-  return { style, fontName: table.fontName, hexCodes, width: width * style.size };
+  return { style, fontName: table.fontName, codes, width: width * style.size };
 }
 
 /** Returns the length of the first line of `text`, which holds at least one character. */
