@@ -20,7 +20,9 @@ function* measureDocument(
   const pageNodes = yield* listPages(document);
   document.throwIfSourceFailed();
   const pageCount = pageNodes.length;
-  if (pageCount === 0) throw new PdfReadError({ code: 'corrupt' }, 'The page tree has no pages');
+  if (pageNodes.every((pageNode) => pageNode === null)) {
+    throw new PdfReadError({ code: 'corrupt' }, 'The page tree has no readable page');
+  }
   onProgress?.({ pageCount, completedPageCount: 0, placementCount: 0, lastPage: null });
 
   const context = {

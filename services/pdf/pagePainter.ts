@@ -7,36 +7,19 @@ import {
   type DisplayList,
   getUseKey,
   type ImageItem,
-  type PaintSlot,
   type PaintSource,
-  type PaintState,
   PLAIN_PAINT_STATE,
 } from './displayList';
 import type { DisplayListLoader } from './displayListLoader';
 import { checkLimit, type LimitCounter } from './limits';
+import { type Container, enterContainer, findInheritedSource, type Frame } from './paintFrame';
 import { concatenateMatrices } from './pdfObjects';
 import type { PlacementList } from './placementList';
+import { type RecursiveTask, runRecursiveTask } from './recursiveTask';
 import type { ResourceScope } from './resourceReader';
 import type { Form, Type3Font } from './resourceTypes';
 
 const ITEMS_PER_STEP = 32;
-
-/** A pattern, soft mask group or font, whose images are listed once however often they repeat. */
-type Container =
-  | { reason: 'patternImage' | 'softMaskGroup'; listedImages: Set<unknown> }
-  | { reason: 'bitmapFont'; hasImage: boolean };
-
-/** One running content stream. */
-interface Frame {
-  /** Maps the stream's initial coordinate space to page space. */
-  matrix: Matrix | null;
-  scope: ResourceScope;
-  isHidden: boolean;
-  container: Container | null;
-  /** The paint state that the stream inherits, and the frame that set it. */
-  paintState: PaintState;
-  parent: Frame | null;
-}
 
 export interface PainterContext {
   loader: DisplayListLoader;
@@ -59,17 +42,18 @@ export class PagePainter {
   ) {}
 
   paintOnPage(items: DisplayList): SlicedTask {
-    return this.paintItems(items, {
+    const frame: Frame = {
       matrix: this.pageMatrix,
       scope: this.pageScope,
       isHidden: false,
       container: null,
       paintState: PLAIN_PAINT_STATE,
       parent: null,
-    });
+    };
+    return runRecursiveTask(this.paintItems(items, frame));
   }
 
-  private *paintItems(items: DisplayList, frame: Frame): SlicedTask {
+  private *paintItems(items: DisplayList, frame: Frame): RecursiveTask {
     for (const item of items) {
       if (++this.itemCount % ITEMS_PER_STEP === 0) yield;
       if (item.kind === 'failure') {
@@ -83,7 +67,7 @@ export class PagePainter {
         const matrix = concatenateMatrices(item.matrix, frame.matrix);
         const { scope, container } = frame;
         const { paintState } = item;
-        yield* this.paintForm(item.form, item.name, {
+        yield this.paintForm(item.form, item.name, {
           matrix,
           scope,
           isHidden,
@@ -94,17 +78,13 @@ export class PagePainter {
       } else if (item.kind === 'softMask') {
         const matrix = concatenateMatrices(item.matrix, frame.matrix);
         const groupFrame = enterContainer({ ...frame, matrix, isHidden }, 'softMaskGroup');
-        yield* this.paintOnce(
-          item.form,
-          isHidden,
-          this.paintForm(item.form, item.name, groupFrame),
-        );
+        yield this.paintOnce(item.form, isHidden, this.paintForm(item.form, item.name, groupFrame));
       } else if (item.kind === 'paint') {
-        yield* this.paintSource(item.source, { ...frame, isHidden });
+        yield this.paintSource(item.source, { ...frame, isHidden });
       } else {
         const inherited = findInheritedSource(frame, item.slot);
         if (inherited !== null)
-          yield* this.paintSource(inherited.source, { ...inherited.frame, isHidden });
+          yield this.paintSource(inherited.source, { ...inherited.frame, isHidden });
       }
     }
   }
@@ -127,7 +107,7 @@ export class PagePainter {
   }
 
   /** Completes `frame`, which the caller creates for this invocation, and runs the form in it. */
-  private *paintForm(form: Form, name: string, frame: Frame): SlicedTask {
+  private *paintForm(form: Form, name: string, frame: Frame): RecursiveTask {
     const { loader, placements, formInvocations } = this.context;
     if (this.runningContent.has(form)) {
       placements.addVisualCheck(this.page, 'contentParseError', {
@@ -145,7 +125,7 @@ export class PagePainter {
     frame.matrix = concatenateMatrices(form.matrix, frame.matrix);
     frame.scope = scope;
     this.runningContent.add(form);
-    yield* this.paintItems(items, frame);
+    yield this.paintItems(items, frame);
     this.runningContent.delete(form);
   }
 
@@ -157,11 +137,11 @@ export class PagePainter {
       : [...scope, pageResources];
   }
 
-  private paintSource(source: PaintSource, frame: Frame): SlicedTask {
+  private paintSource(source: PaintSource, frame: Frame): RecursiveTask {
     return this.paintOnce(getUseKey(source), frame.isHidden, this.listSource(source, frame));
   }
 
-  private *listSource({ resource, name }: PaintSource, frame: Frame): SlicedTask {
+  private *listSource({ resource, name }: PaintSource, frame: Frame): RecursiveTask {
     const { placements } = this.context;
     const { isHidden } = frame;
     if (resource.kind === 'failure') {
@@ -173,19 +153,19 @@ export class PagePainter {
         isHidden,
       });
     } else if (resource.kind === 'tilingPattern') {
-      yield* this.paintForm(resource.cell, name, enterContainer(frame, 'patternImage'));
+      yield this.paintForm(resource.cell, name, enterContainer(frame, 'patternImage'));
     } else {
-      yield* this.listFont(resource, name, frame);
+      yield this.listFont(resource, name, frame);
     }
   }
 
-  private *listFont(font: Type3Font, name: string, frame: Frame): SlicedTask {
+  private *listFont(font: Type3Font, name: string, frame: Frame): RecursiveTask {
     const { loader, placements } = this.context;
     checkLimit('formDepth', this.runningContent.size + 1);
     const { items, scope } = yield* loader.loadGlyphs(font, this.extendScope(frame.scope));
     const container: Container = { reason: 'bitmapFont', hasImage: false };
     this.runningContent.add(font);
-    yield* this.paintItems(items, { ...frame, scope, container, paintState: PLAIN_PAINT_STATE });
+    yield this.paintItems(items, { ...frame, scope, container, paintState: PLAIN_PAINT_STATE });
     this.runningContent.delete(font);
     if (!container.hasImage) return;
     const { isHidden } = frame;
@@ -197,13 +177,13 @@ export class PagePainter {
   }
 
   /** Runs `task` on the page's first use of `resource`. */
-  private *paintOnce(resource: unknown, isHidden: boolean, task: SlicedTask): SlicedTask {
+  private *paintOnce(resource: unknown, isHidden: boolean, task: RecursiveTask): RecursiveTask {
     const hiddenRows = this.hiddenRowsByResource.get(resource);
     if (hiddenRows === undefined) {
       const { rows } = this.context.placements;
       const firstRowIndex = rows.length;
       this.hiddenRowsByResource.set(resource, []);
-      yield* task;
+      yield task;
       if (isHidden) this.hiddenRowsByResource.set(resource, rows.slice(firstRowIndex));
     } else if (!isHidden) {
       for (const row of hiddenRows.splice(0)) {
@@ -211,29 +191,4 @@ export class PagePainter {
       }
     }
   }
-}
-
-/** Returns the frame for a pattern cell or a soft mask group. The earlier reason in the list wins. */
-function enterContainer(frame: Frame, reason: 'patternImage' | 'softMaskGroup'): Frame {
-  const outer = frame.container;
-  const container: Container =
-    outer?.reason === 'bitmapFont'
-      ? outer
-      : {
-          reason: outer?.reason === 'patternImage' ? outer.reason : reason,
-          listedImages: new Set(),
-        };
-  return { ...frame, container, paintState: PLAIN_PAINT_STATE };
-}
-
-/** Returns the source that `frame` inherits in `slot`, with the frame that selected it. */
-function findInheritedSource(
-  frame: Frame,
-  slot: PaintSlot,
-): { source: PaintSource; frame: Frame } | null {
-  const source = frame.paintState[slot];
-  if (source === null || frame.parent === null) return null;
-  return source === 'inherited'
-    ? findInheritedSource(frame.parent, slot)
-    : { source, frame: frame.parent };
 }

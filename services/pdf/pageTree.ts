@@ -3,10 +3,10 @@ import type { SlicedTask } from '@/utils/timeSlices';
 import type { PdfDocument } from './pdfDocument';
 import { Dict } from './pdfjs';
 import { isAbsent, toName, toPositiveInteger } from './pdfObjects';
+import { type RecursiveTask, runRecursiveTask } from './recursiveTask';
 
-/** Bounds the rows that one false `/Count` can add, and the depth of the traversal. */
+/** Bounds the rows that one false `/Count` can add. */
 const MAX_LOST_PAGE_COUNT = 10_000;
-const MAX_TREE_DEPTH = 1000;
 
 export interface PageNode {
   dict: Dict;
@@ -33,55 +33,49 @@ class PageTreeReader {
 
   constructor(private readonly document: PdfDocument) {}
 
-  /** Returns false, and adds no page, if `value` is neither a page nor a page tree node. */
-  *addSubtree(value: unknown, parent: PageNode | null, depth: number): SlicedTask<boolean> {
-    try {
-      const dict = this.document.xref.fetchIfRef(value);
-      if (!(dict instanceof Dict)) return false;
-      const kids = dict.get('Kids');
-      if (!Array.isArray(kids)) {
-        if (!isPage(dict)) return false;
-        this.pages.push({ dict, parent });
-        return true;
-      }
-      // Some editors list one emptied node several times, which is harmless.
-      const isRepeated = kids.length > 0 && this.visitedNodes.has(dict);
-      if (isRepeated || depth > MAX_TREE_DEPTH) return false;
-      this.visitedNodes.add(dict);
-      yield* this.addKids(kids, { dict, parent }, depth + 1);
-      return true;
-    } catch (error) {
-      this.document.rethrowIfFatal(error);
-      return false;
-    }
-  }
-
-  private *addKids(kids: unknown[], node: PageNode, depth: number): SlicedTask {
+  /** Adds the pages under `kids`, of which there should be `declaredCount`. */
+  *addKids(kids: unknown[], parent: PageNode | null, declaredCount: number): RecursiveTask {
     const { pages, document } = this;
     const startIndex = pages.length;
     let damageIndex: number | null = null;
-    for (const kid of kids) {
-      if (!(yield* this.addSubtree(kid, node, depth))) {
+    for (const value of kids) {
+      const kid = document.readOrElse(() => this.readKid(value), null);
+      if (kid === null) {
         damageIndex ??= pages.length;
         pages.push(null);
+      } else if (kid.kids === null) {
+        pages.push({ dict: kid.dict, parent });
+      } else {
+        yield this.addKids(kid.kids, { dict: kid.dict, parent }, kid.declaredCount);
       }
       yield;
     }
 
     // `/Count` tells how many pages the damage took, so later pages keep their numbers.
-    const declaredCount = document.readOrElse(() => toPositiveInteger(node.dict.get('Count')), 0);
-    const missingCount = (declaredCount ?? 0) - (pages.length - startIndex);
+    const missingCount = declaredCount - (pages.length - startIndex);
     if (missingCount <= 0) return;
     const isPlausible = this.lostPageCount + missingCount <= MAX_LOST_PAGE_COUNT;
     const lostPages = new Array<null>(isPlausible ? missingCount : 1).fill(null);
     this.lostPageCount += lostPages.length;
     pages.splice(damageIndex ?? pages.length, 0, ...lostPages);
   }
+
+  /** Returns null if `value` is neither a page nor a page tree node. A page has no `kids`. */
+  private readKid(value: unknown) {
+    const dict = this.document.xref.fetchIfRef(value);
+    if (!(dict instanceof Dict)) return null;
+    const kids = dict.get('Kids');
+    if (!Array.isArray(kids)) return isPage(dict) ? { dict, kids: null } : null;
+    // Some editors list one emptied node several times, which is no cycle.
+    if (kids.length > 0 && this.visitedNodes.has(dict)) return null;
+    this.visitedNodes.add(dict);
+    return { dict, kids, declaredCount: toPositiveInteger(dict.get('Count')) ?? 0 };
+  }
 }
 
 /** Returns the pages in order, with null for each page that cannot be read. */
 export function* listPages(document: PdfDocument): SlicedTask<(PageNode | null)[]> {
   const reader = new PageTreeReader(document);
-  yield* reader.addSubtree(document.catalog.getRaw('Pages'), null, 0);
+  yield* runRecursiveTask(reader.addKids([document.catalog.getRaw('Pages')], null, 0));
   return reader.pages;
 }
