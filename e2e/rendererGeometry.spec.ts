@@ -78,10 +78,10 @@ for (const pageEntries of PAGE_ENTRIES) {
       rotated: '170 100 -70 120 230 400',
     })) {
       test(`the outline follows the edges of an image that is ${description}`, async ({
-        renderPdf,
+        renderInSharedPage,
       }) => {
         const analysis = await buildAndAnalyze(pageEntries, imageMatrix);
-        const image = await renderPdf(analysis.pdfBytes, { maxEdgePixels: 1536 });
+        const image = await renderInSharedPage(analysis.pdfBytes, { maxEdgePixels: 1536 });
         const insideColors = scaleOutline(analysis, 0.96).map(image.getColorName);
         const outsideColors = scaleOutline(analysis, 1.04).map(image.getColorName);
         expect(insideColors).toEqual(['blue', 'yellow', 'green', 'red']);
@@ -91,10 +91,12 @@ for (const pageEntries of PAGE_ENTRIES) {
 
     // The small size is cropped from the page's raster, and the large one is drawn directly.
     for (const maxEdgePixels of [192, 1200]) {
-      test(`a crop of ${maxEdgePixels} px holds exactly the image`, async ({ renderPdf }) => {
+      test(`a crop of ${maxEdgePixels} px holds exactly the image`, async ({
+        renderInSharedPage,
+      }) => {
         const { pdfBytes, page, matrix } = await buildAndAnalyze(pageEntries, UPRIGHT_MATRIX);
         const region = getPlacementRegion(matrix, page) ?? undefined;
-        const image = await renderPdf(pdfBytes, { region, maxEdgePixels });
+        const image = await renderInSharedPage(pdfBytes, { region, maxEdgePixels });
         const quarterTurnCount = page.rotation / 90;
         expect(CORNERS_CLOCKWISE.map(image.getColorName)).toEqual(
           CORNERS_CLOCKWISE.map((_, index) => COLORS_CLOCKWISE.at(index - quarterTurnCount)),

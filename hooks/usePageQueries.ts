@@ -3,12 +3,10 @@ import { PixelRatio } from 'react-native';
 
 import type { Audit } from '@/domain/audit';
 import type { Size } from '@/domain/pageProjection';
+import { MAX_OUTLINE_COUNT } from '@/services/rendering/pageRegions';
 import type { PageRegion } from '@/services/rendering/pageRenderer';
 
 import { useServices } from './useServices';
-
-/** The most placements that are loaded and outlined for one page, lowest DPI first. */
-export const MAX_OUTLINE_COUNT = 2000;
 
 /** Image sizes are rounded up to a multiple of this, so that similar views share a cache entry. */
 const EDGE_PIXEL_STEP = 64;

@@ -5,7 +5,7 @@ import { PageToolbar } from '@/components/page/PageToolbar';
 import { PageViewport } from '@/components/page/PageViewport';
 import { ZoomablePage } from '@/components/page/ZoomablePage';
 import { IconButton } from '@/components/ui/IconButton';
-import { SquareDashedIcon, SquareIcon } from '@/components/ui/icons';
+import { SquareDashedIcon, SquareOffIcon } from '@/components/ui/icons';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { Screen } from '@/components/ui/Screen';
 import { getDisplaySize } from '@/domain/pageProjection';
@@ -69,7 +69,7 @@ export function PageViewScreen({ route, navigation }: AuditsScreenProps<'PageVie
       headerActions={
         <IconButton
           label={hasOutlines ? 'Hide outlines' : 'Show outlines'}
-          icon={hasOutlines ? SquareIcon : SquareDashedIcon}
+          icon={hasOutlines ? SquareDashedIcon : SquareOffIcon}
           onPress={() => setHasOutlines(!hasOutlines)}
         />
       }

@@ -76,7 +76,7 @@ export const OutlineOverlay = memo(function OutlineOverlay(props: OutlineOverlay
 
   return (
     <ZoomedLayer region={region} pageSize={layout.pageSize} scale={zoom.scale}>
-      <Svg testID="page-outlines" {...getZoomedSize(region, layout.pageSize, zoom.scale)}>
+      <Svg {...getZoomedSize(region, layout.pageSize, zoom.scale)}>
         <G transform={`translate(${-originX} ${-originY})`} fill="none" strokeLinejoin="round">
           {strokes.map(({ band, pathData, width }, index) => (
             <G key={index}>

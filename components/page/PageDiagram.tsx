@@ -63,7 +63,7 @@ export function PageDiagram({
         size,
         {
           backgroundColor: colors.paper,
-          boxShadow: `0 0 0 1px ${colors.border}, 0 1px 4px ${colors.shadow}`,
+          boxShadow: `0 1px 4px ${colors.shadow}`,
         },
       ]}
     >
@@ -73,6 +73,7 @@ export function PageDiagram({
         ))}
       </Svg>
       {children}
+      <View style={[styles.edge, { borderColor: colors.shadow }]} />
       {hasStrokes && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
           {layers.map(({ pathData, fill, strokeWidth }, index) => (
@@ -93,4 +94,6 @@ export function PageDiagram({
 
 const styles = StyleSheet.create({
   page: { pointerEvents: 'none' },
+  // Inside the page's bounds, where a scroll view cannot clip it as it does the shadow.
+  edge: { position: 'absolute', inset: 0, borderWidth: StyleSheet.hairlineWidth },
 });

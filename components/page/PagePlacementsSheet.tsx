@@ -8,7 +8,7 @@ import { RowCard } from '@/components/ui/RowCard';
 import { Sheet } from '@/components/ui/Sheet';
 import type { Audit } from '@/domain/audit';
 import type { PlacementFacts } from '@/domain/placement';
-import { MAX_OUTLINE_COUNT } from '@/hooks/usePageQueries';
+import { MAX_OUTLINE_COUNT } from '@/services/rendering/pageRegions';
 import { formatNumber } from '@/utils/formatNumbers';
 
 interface PagePlacementsSheetProps {

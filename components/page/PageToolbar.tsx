@@ -7,8 +7,8 @@ import { ChevronLeftIcon, ChevronRightIcon, InfoIcon, ListIcon } from '@/compone
 import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { PREVIEW_CAVEAT } from '@/constants/resultText';
 import { LAYOUT } from '@/constants/theme';
-import { MAX_OUTLINE_COUNT } from '@/hooks/usePageQueries';
 import { useTheme } from '@/hooks/useTheme';
+import { MAX_OUTLINE_COUNT } from '@/services/rendering/pageRegions';
 import { formatCount, formatNumber } from '@/utils/formatNumbers';
 
 interface PageToolbarProps {

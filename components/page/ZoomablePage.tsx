@@ -10,6 +10,7 @@ import type { PageGeometry } from '@/domain/page';
 import { getDisplaySize, type Size } from '@/domain/pageProjection';
 import type { PlacementFacts } from '@/domain/placement';
 import { usePageImage } from '@/hooks/usePageQueries';
+import { useTheme } from '@/hooks/useTheme';
 import { fitSize } from '@/services/rendering/pageRegions';
 
 import { findPlacementAt } from './hitTest';
@@ -22,6 +23,7 @@ import { ZoomedLayer } from './ZoomedLayer';
 import {
   getVisibleRegion,
   getZoomedSize,
+  NO_ZOOM,
   PAGE_MARGIN,
   scaleSize,
   type Zoom,
@@ -43,7 +45,7 @@ function useZoomedTile(audit: Audit, pageIndex: number, zoom: Zoom, layout: Zoom
   const region = getVisibleRegion(zoom, layout);
   const size = getZoomedSize(region, layout.pageSize, zoom.scale);
   const image = usePageImage(audit, pageIndex, zoom.scale > 1 ? { region, size } : null);
-  return { image, region, scale: zoom.scale };
+  return { key: JSON.stringify(zoom), image, region, scale: zoom.scale };
 }
 
 export function ZoomablePage({
@@ -54,6 +56,7 @@ export function ZoomablePage({
   viewportSize,
   onPlacementPress,
 }: ZoomablePageProps) {
+  const { colors } = useTheme();
   const layout = useMemo(() => {
     const pageSize = fitSize(getDisplaySize(page), {
       width: viewportSize.width - 2 * PAGE_MARGIN,
@@ -76,7 +79,12 @@ export function ZoomablePage({
   const pageImage = usePageImage(audit, page.pageIndex, { size: pageSize });
   const tile = useZoomedTile(audit, page.pageIndex, settledZoom, layout);
   // The previous tile keeps most of the viewport sharp while the current one renders.
-  const previousTile = useZoomedTile(audit, page.pageIndex, previousZoom, layout);
+  const previousTile = useZoomedTile(
+    audit,
+    page.pageIndex,
+    isZoomed ? previousZoom : NO_ZOOM,
+    layout,
+  );
   const visibleTiles = isZoomed ? [previousTile, tile] : [];
   const neededImages = isZoomed ? [pageImage, tile.image] : [pageImage];
   const failedImages = neededImages.filter((image) => image.isError);
@@ -101,13 +109,8 @@ export function ZoomablePage({
             >
               <RenderedImage uri={pageImage.data} />
             </PageDiagram>
-            {visibleTiles.map(({ image, region, scale }) => (
-              <ZoomedLayer
-                key={JSON.stringify(region)}
-                region={region}
-                pageSize={pageSize}
-                scale={scale}
-              >
+            {visibleTiles.map(({ key, image, region, scale }) => (
+              <ZoomedLayer key={key} region={region} pageSize={pageSize} scale={scale}>
                 <RenderedImage uri={image.data} />
               </ZoomedLayer>
             ))}
@@ -121,7 +124,7 @@ export function ZoomablePage({
           </Animated.View>
         </View>
       </GestureDetector>
-      <View style={styles.zoomButton}>
+      <View style={[styles.zoomButton, { boxShadow: `0 2px 8px ${colors.shadow}` }]}>
         <IconButton
           label={isZoomed ? 'Fit the page' : 'Zoom in'}
           icon={isZoomed ? ZoomOutIcon : ZoomInIcon}
@@ -141,5 +144,5 @@ export function ZoomablePage({
 const styles = StyleSheet.create({
   viewport: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   page: { pointerEvents: 'none' },
-  zoomButton: { position: 'absolute', right: 8, bottom: 8 },
+  zoomButton: { position: 'absolute', right: 8, bottom: 8, borderRadius: 13 },
 });

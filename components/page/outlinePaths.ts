@@ -2,8 +2,7 @@ import { type Band, BANDS } from '@/domain/bands';
 import type { PageGeometry } from '@/domain/page';
 import { getDisplaySize, type Size } from '@/domain/pageProjection';
 import type { PlacementFacts } from '@/domain/placement';
-import { MAX_OUTLINE_COUNT } from '@/hooks/usePageQueries';
-import { getVisibleOutline } from '@/services/rendering/pageRegions';
+import { getVisibleOutline, MAX_OUTLINE_COUNT } from '@/services/rendering/pageRegions';
 
 export interface BandPath {
   band: Band;

@@ -38,7 +38,7 @@ export { default as SettingsIcon } from 'lucide-react-native/icons/settings';
 export { default as ShareIcon } from 'lucide-react-native/icons/share';
 export { default as ShieldCheckIcon } from 'lucide-react-native/icons/shield-check';
 export { default as SquareDashedIcon } from 'lucide-react-native/icons/square-dashed';
-export { default as SquareIcon } from 'lucide-react-native/icons/square';
+export { default as SquareOffIcon } from 'lucide-react-native/icons/square-off';
 export { default as TableIcon } from 'lucide-react-native/icons/table';
 export { default as Trash2Icon } from 'lucide-react-native/icons/trash-2';
 export { default as TriangleAlertIcon } from 'lucide-react-native/icons/triangle-alert';

@@ -2,6 +2,7 @@ import { test as base } from '@playwright/test';
 import { decode } from 'jpeg-js';
 
 import type { Point } from '@/domain/matrix';
+import type { OpenChannel } from '@/services/rendering/bridgeProtocol';
 import { createPageRenderer } from '@/services/rendering/createPageRenderer';
 import type { PageImageRequest } from '@/services/rendering/pageRenderer';
 import { createMemoryFileDirectory, type MemoryFile } from '@/test/memoryFileDirectory';
@@ -52,27 +53,41 @@ function decodeImage(jpegBytes: Uint8Array): DecodedImage {
   return { width, height, getColor, getColorName };
 }
 
-/** `renderPdf` runs the production renderer against the generated page in Chromium. */
-export const test = base.extend<{ platform: WebViewPlatform; renderPdf: RenderPdf }>({
+/** Runs the production renderer against the generated page in Chromium. */
+async function provideRenderer(
+  openChannel: OpenChannel,
+  provide: (renderPdf: RenderPdf) => Promise<void>,
+): Promise<void> {
+  const files = new Map<string, MemoryFile>();
+  const namesByBytes = new Map<Uint8Array, string>();
+  const renderer = createPageRenderer({
+    openChannel,
+    sourceFiles: createMemoryFileDirectory({ files }),
+    cacheFiles: createMemoryFileDirectory(),
+  });
+
+  await provide(async (bytes, request) => {
+    const storedFileName = namesByBytes.get(bytes) ?? `${files.size}.pdf`;
+    namesByBytes.set(bytes, storedFileName);
+    files.set(storedFileName, { bytes, modifiedAtMs: 0 });
+    const defaults = { storedFileName, pageIndex: 1, maxEdgePixels: 640 };
+    const image = await renderer.renderPage({ ...defaults, ...request });
+    return decodeImage(await image.readBytes());
+  });
+  await renderer.pruneCache([]);
+}
+
+export const test = base.extend<
+  { platform: WebViewPlatform; renderPdf: RenderPdf },
+  { renderInSharedPage: RenderPdf }
+>({
   platform: ['android', { option: true }],
-
-  async renderPdf({ context, platform }, provide) {
-    const files = new Map<string, MemoryFile>();
-    const namesByBytes = new Map<Uint8Array, string>();
-    const renderer = createPageRenderer({
-      openChannel: createChannelOpener(context, platform),
-      sourceFiles: createMemoryFileDirectory({ files }),
-      cacheFiles: createMemoryFileDirectory(),
-    });
-
-    await provide(async (bytes, request) => {
-      const storedFileName = namesByBytes.get(bytes) ?? `${files.size}.pdf`;
-      namesByBytes.set(bytes, storedFileName);
-      files.set(storedFileName, { bytes, modifiedAtMs: 0 });
-      const defaults = { storedFileName, pageIndex: 1, maxEdgePixels: 640 };
-      const image = await renderer.renderPage({ ...defaults, ...request });
-      return decodeImage(await image.readBytes());
-    });
-    await renderer.pruneCache([]);
-  },
+  renderPdf: ({ context, platform }, provide) =>
+    provideRenderer(createChannelOpener(context, platform), provide),
+  // Saves starting a page for each test.
+  renderInSharedPage: [
+    async ({ browser }, provide) =>
+      provideRenderer(createChannelOpener(await browser.newContext()), provide),
+    { scope: 'worker' },
+  ],
 });

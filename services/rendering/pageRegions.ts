@@ -4,6 +4,9 @@ import { getDisplaySize, projectOutline, type Size } from '@/domain/pageProjecti
 
 import type { PageRegion } from './pageRenderer';
 
+/** The most placements that are loaded and outlined for one page, lowest DPI first. */
+export const MAX_OUTLINE_COUNT = 2000;
+
 /** Returns the largest size with the proportions of `size` that fits in `maxSize`. */
 export function fitSize(size: Size, maxSize: Size): Size {
   const scale = Math.min(maxSize.width / size.width, maxSize.height / size.height);
