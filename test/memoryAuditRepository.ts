@@ -42,9 +42,7 @@ function sliceRange<Item>(items: Item[], { offset, limit }: RowRange): Item[] {
 }
 
 /** The plainest implementation of the interface. The contract tests hold the SQL equal to it. */
-export function createMemoryAuditRepository(
-  resolveFileUri = (storedFileName: string) => `memory:///${storedFileName}`,
-): AuditRepository {
+export function createMemoryAuditRepository(): AuditRepository {
   const records = new Map<string, AuditRecord>();
 
   function getRecord(auditId: string): AuditRecord {
@@ -60,7 +58,7 @@ export function createMemoryAuditRepository(
   function insertRecord(audit: NewAudit, { pages, facts }: Omit<AuditRecord, 'audit'>): void {
     if (records.has(audit.id)) throw new StorageError('queryFailed', `id ${audit.id} exists`);
     const parentAuditId = getAudits().find(({ id }) => id === audit.parentAuditId)?.id ?? null;
-    const sourceFileUri = resolveFileUri(audit.storedFileName);
+    const sourceFileUri = `memory:///${audit.storedFileName}`;
     records.set(audit.id, { audit: { ...audit, parentAuditId, sourceFileUri }, pages, facts });
   }
 

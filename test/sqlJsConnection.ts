@@ -6,7 +6,7 @@ import type { SqlConnection, SqlValue } from '@/services/platform';
 const initSqlJs: InitSqlJsStatic = require('sql.js/dist/sql-wasm-inline.js');
 
 /** The per-connection settings that the repository sets, and that `Database.export` resets. */
-const CONNECTION_PRAGMA_NAMES = ['foreign_keys', 'secure_delete'];
+const CONNECTION_PRAGMA_NAMES = ['foreign_keys', 'secure_delete', 'cache_size'];
 
 /** An in-memory SQLite file that outlives its connections. */
 export interface SqlJsDatabase {

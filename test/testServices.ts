@@ -12,7 +12,7 @@ import {
   type MemoryFile,
   registerExternalFile,
 } from './memoryFileDirectory';
-import { createSqlJsDatabase, type SqlJsDatabase } from './sqlJsConnection';
+import { createSqlJsDatabase } from './sqlJsConnection';
 
 const REPORT_FONT_PATH = 'node_modules/@expo-google-fonts/inter/400Regular/Inter_400Regular.ttf';
 
@@ -21,7 +21,8 @@ type SharedFile = Parameters<FileSharer['shareFile']>[0] & { name: string; bytes
 export type TestDevice = ReturnType<typeof createTestDevice>;
 
 /** One simulated phone. Its state persists across `createServices` calls, which are restarts. */
-export function createTestDevice(database: SqlJsDatabase = createSqlJsDatabase()) {
+export function createTestDevice() {
+  const database = createSqlJsDatabase();
   const sourceFiles = new Map<string, MemoryFile>();
   const exportFiles = new Map<string, MemoryFile>();
   const keyValues = new Map<string, string>();
@@ -85,7 +86,6 @@ export function createTestDevice(database: SqlJsDatabase = createSqlJsDatabase()
     database,
     sourceFiles,
     exportFiles,
-    keyValues,
     /** What the share sheet received, in order. */
     sharedFiles,
     createServices,

@@ -12,7 +12,7 @@ import { parseRow } from './rowValidation';
 /** Small enough that encoding one batch fits in a time slice on Hermes. */
 export const INSERT_BATCH_SIZE = 500;
 
-/** These have no foreign key, because SQLite empties a table that has one row by row. */
+/** These have no foreign key: it would make SQLite delete row by row instead of truncating. */
 const DEPENDENT_TABLES = ['pages', 'placements', 'image_groups', 'pages_to_fix'];
 
 const INSERT_PAGES = `

@@ -7,11 +7,15 @@ import { isDiskFullError } from './diskFull';
 import { MIGRATIONS, SCHEMA_VERSION } from './migrations';
 import { createSerialQueue } from './serialQueue';
 
-/**
- * `secure_delete` overwrites deleted rows. `auto_vacuum` returns their pages to the file system;
- * it takes effect only before the first table exists, and setting it writes to the file.
- */
-const CONNECTION_PRAGMAS = 'PRAGMA foreign_keys = ON; PRAGMA secure_delete = ON';
+const CONNECTION_PRAGMAS = [
+  'PRAGMA foreign_keys = ON',
+  // Overwrites deleted rows, which hold clients' data.
+  'PRAGMA secure_delete = ON',
+  // At most 32 MB. With the default of 2 MB, a large save rewrites its index pages many times.
+  'PRAGMA cache_size = -32000',
+].join(';');
+
+/** Shrinks the file after each delete. Takes effect only before the first table exists. */
 const NEW_DATABASE_PRAGMAS = 'PRAGMA auto_vacuum = FULL';
 
 const versionRowSchema = z.object({ user_version: z.int().nonnegative() });

@@ -9,7 +9,7 @@ export interface Settings {
   units: Units;
 }
 
-export const DEFAULT_SETTINGS: Settings = { units: 'in' };
+const DEFAULT_SETTINGS: Settings = { units: 'in' };
 
 const SETTINGS_KEY = 'settings';
 const storedSettingsSchema = createJsonSchema(z.object({ units: z.enum(UNITS) }));
