@@ -146,11 +146,11 @@ export class DisplayListRecorder implements OperatorHandler {
 
   private paintInlineImage(scanner: ContentScanner): void {
     const { resources } = this.context;
-    const { image, end, isEndCertain } = readInlineImage(scanner.bytes, scanner.position, (dict) =>
+    const { image, end } = readInlineImage(scanner.bytes, scanner.position, (dict) =>
       readImageDictionary(dict, (colorSpace) => resources.getColorSpace(colorSpace, this.scope)),
     );
-    scanner.resumeAt(end);
-    if (!isEndCertain) scanner.hasSyntaxError = true;
+    scanner.resumeAt(end ?? scanner.bytes.length);
+    if (end === null) scanner.hasSyntaxError = true;
     this.addImage(image, '', this.hiddenDepth > 0, scanner);
   }
 

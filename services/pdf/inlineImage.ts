@@ -8,9 +8,8 @@ import { toPositiveInteger } from './pdfObjects';
 const MAX_DICTIONARY_LENGTH = 65_536;
 const LETTER_E = 0x45;
 const LETTER_I = 0x49;
-/** Content that paints something, found after an `EI` that pdf.js took for image data. */
-const SKIPPED_PAINT = /\sEI[\s/][^]*?(\/\S+\s+Do|\sBI)[\s/]/;
-const SKIPPED_PAINT_SEARCH_LENGTH = 65_536;
+const END_KEYWORD = /[\0\s]EI[\0\s/]/;
+const PAINT_KEYWORD = /\s(Do|BI)[\s/]/;
 
 const KEYS_BY_ABBREVIATION = new Map([
   ['BPC', 'BitsPerComponent'],
@@ -24,10 +23,8 @@ const KEYS_BY_ABBREVIATION = new Map([
 
 export interface InlineImage {
   image: ImageFacts;
-  /** The position after `EI`. */
-  end: number;
-  /** False if the data's end is in doubt, so that content may have been skipped with it. */
-  isEndCertain: boolean;
+  /** The position after `EI`, or null if there is none. */
+  end: number | null;
 }
 
 function readDictionary(parser: Parser): Dict {
@@ -53,11 +50,28 @@ function isEndKeyword(bytes: Uint8Array, position: number): boolean {
   return bytes[position] === LETTER_E && bytes[position + 1] === LETTER_I && isDelimited;
 }
 
-function searchForEnd(parser: Parser, stream: Stream, firstFilter: string | undefined): void {
+/** Returns the position after the `EI` that follows the data at `stream.pos`, or null. */
+function searchForEnd(
+  parser: Parser,
+  stream: Stream,
+  firstFilter: string | undefined,
+): number | null {
+  const { bytes, pos: dataStart } = stream;
+  stream.end = bytes.length;
   if (firstFilter === 'DCTDecode') parser.findDCTDecodeInlineStreamEnd(stream);
   else if (firstFilter === 'ASCII85Decode') parser.findASCII85DecodeInlineStreamEnd(stream);
   else if (firstFilter === 'ASCIIHexDecode') parser.findASCIIHexDecodeInlineStreamEnd(stream);
   else parser.findDefaultInlineStreamEnd(stream);
+  const keywordStart = stream.pos - 'EI '.length;
+  const isFound = keywordStart >= dataStart && isEndKeyword(bytes, keywordStart);
+
+  // pdf.js passes over the real `EI` if non-ASCII text follows it, and so over later images too.
+  const skippedText = strFromU8(bytes.subarray(dataStart, stream.pos), true);
+  const firstIndex = skippedText.search(END_KEYWORD);
+  if (firstIndex >= 0 && (!isFound || PAINT_KEYWORD.test(skippedText.slice(firstIndex)))) {
+    return dataStart + firstIndex + ' EI'.length;
+  }
+  return isFound ? keywordStart + 'EI'.length : null;
 }
 
 /** Reads the inline image whose dictionary begins at `start`. Throws if that is malformed. */
@@ -72,24 +86,12 @@ export function readInlineImage(
   const parser = new Parser({ lexer: new Lexer(stream, EvaluatorPreprocessor.opMap) });
   const dict = readDictionary(parser);
   const image = readFacts(dict);
-  const dataStart = stream.pos;
 
   // Samples can spell "EI" and operators, so a known length beats pdf.js's search.
   const dataLength = computeDataLength(dict, image);
   if (dataLength !== null) {
-    const keywordStart = skipWhitespace(bytes, dataStart + dataLength);
-    if (isEndKeyword(bytes, keywordStart)) {
-      return { image, end: keywordStart + 2, isEndCertain: true };
-    }
+    const keywordStart = skipWhitespace(bytes, stream.pos + dataLength);
+    if (isEndKeyword(bytes, keywordStart)) return { image, end: keywordStart + 'EI'.length };
   }
-
-  stream.end = bytes.length;
-  searchForEnd(parser, stream, image.filters[0]);
-  const keywordStart = stream.pos - 3;
-  if (keywordStart < dataStart || !isEndKeyword(bytes, keywordStart)) {
-    return { image, end: bytes.length, isEndCertain: false };
-  }
-  const searchEnd = Math.min(keywordStart, dataStart + SKIPPED_PAINT_SEARCH_LENGTH);
-  const data = strFromU8(bytes.subarray(dataStart, searchEnd), true);
-  return { image, end: keywordStart + 2, isEndCertain: !SKIPPED_PAINT.test(data) };
+  return { image, end: searchForEnd(parser, stream, image.filters[0]) };
 }

@@ -8,8 +8,8 @@ import { createDefaultGeometry, readPageGeometry, readUserUnit } from './pageGeo
 import { PagePainter, type PainterContext } from './pagePainter';
 import { findAttributeOwner, type PageNode } from './pageTree';
 import type { PdfDocument } from './pdfDocument';
-import { type Dict, Ref } from './pdfjs';
-import { isAbsent, toDict } from './pdfObjects';
+import type { Dict } from './pdfjs';
+import { isSpecified, toDict } from './pdfObjects';
 import { PARSE_FAILURE } from './resourceTypes';
 
 const UNREADABLE_ITEM: DisplayItem = { ...PARSE_FAILURE, name: '' };
@@ -17,8 +17,7 @@ const UNREADABLE_ITEM: DisplayItem = { ...PARSE_FAILURE, name: '' };
 function listContentStreams(page: Dict): unknown[] {
   const contents = page.get('Contents');
   if (Array.isArray(contents)) return contents.filter((element) => element !== null);
-  // A reference to a missing object is lost content, not a blank page.
-  return isAbsent(contents) && !(page.getRaw('Contents') instanceof Ref) ? [] : [contents];
+  return isSpecified(page, 'Contents') ? [contents] : [];
 }
 
 function listAnnotations(page: Dict): unknown[] {

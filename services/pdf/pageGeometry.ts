@@ -1,7 +1,7 @@
 import { PAGE_ROTATIONS, type PageBox, type PageGeometry } from '@/domain/page';
 
 import { findAttributeOwner, type PageNode } from './pageTree';
-import { isAbsent, isReal, toBox } from './pdfObjects';
+import { isReal, isSpecified, toBox } from './pdfObjects';
 
 /** Viewers assume US Letter for a page without a valid MediaBox. */
 const DEFAULT_BOX: PageBox = { left: 0, bottom: 0, right: 612, top: 792 };
@@ -12,8 +12,8 @@ export function createDefaultGeometry(pageIndex: number): PageGeometry {
 
 /** Returns the points per user space unit, or null if `/UserUnit` is malformed. */
 export function readUserUnit(page: PageNode): number | null {
+  if (!isSpecified(page.dict, 'UserUnit')) return 1;
   const userUnit = page.dict.get('UserUnit');
-  if (isAbsent(userUnit)) return 1;
   return isReal(userUnit) && userUnit > 0 ? userUnit : null;
 }
 

@@ -31,6 +31,11 @@ export function isAbsent(value: unknown): value is null | undefined {
   return value === undefined || value === null;
 }
 
+/** True if the entry has a value or refers to a lost object, where a default would be a guess. */
+export function isSpecified(dict: Dict, key: string): boolean {
+  return !isAbsent(dict.getRaw(key));
+}
+
 /** Returns the elements of a value that may be an array, a single element or absent. */
 export function toList(value: unknown): unknown[] {
   if (Array.isArray(value)) return value;
@@ -59,8 +64,7 @@ export function toMatrix(value: unknown): Matrix | null {
 
 /** Returns the dictionary's `/Matrix`, or null if it is malformed. */
 export function readMatrixEntry(dict: Dict): Matrix | null {
-  const value = dict.getArray('Matrix');
-  return isAbsent(value) ? IDENTITY_MATRIX : toMatrix(value);
+  return isSpecified(dict, 'Matrix') ? toMatrix(dict.getArray('Matrix')) : IDENTITY_MATRIX;
 }
 
 /** Multiplies matrices, of which null stands for an unknown one. */

@@ -48,6 +48,7 @@ declare module 'pdfjs-dist/build/pdf.worker.mjs' {
 
   export class Stream extends BaseStream {
     constructor(bytes: Uint8Array);
+    readonly bytes: Uint8Array;
     end: number;
   }
 

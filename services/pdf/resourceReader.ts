@@ -8,7 +8,15 @@ import { readImageXObject } from './imageFacts';
 import { OptionalContent } from './optionalContent';
 import type { PdfDocument } from './pdfDocument';
 import { BaseStream, Dict, Ref } from './pdfjs';
-import { getObjectRef, isAbsent, readMatrixEntry, toDict, toList, toName } from './pdfObjects';
+import {
+  getObjectRef,
+  isAbsent,
+  isSpecified,
+  readMatrixEntry,
+  toDict,
+  toList,
+  toName,
+} from './pdfObjects';
 import {
   type Failure,
   type Form,
@@ -142,7 +150,7 @@ export class ResourceReader {
       objectRef: getObjectRef(dict),
       stream,
       matrix: readMatrixEntry(dict),
-      resources: toDict(dict.get('Resources')),
+      resources: isSpecified(dict, 'Resources') ? getDict(dict.get('Resources')) : null,
       isHidden: this.optionalContent.isHidden(dict.getRaw('OC')),
     };
   }
