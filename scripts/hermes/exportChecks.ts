@@ -19,7 +19,7 @@ const resultSchema = z.object({
 });
 
 /** Builds a report, a manifest and a comparison on Hermes, and asserts their contents. */
-export async function runExportChecks(): Promise<void> {
+export async function checkExports(): Promise<void> {
   const font = await createTestDevice().createServices().loadReportFont();
   const bundle = await bundleForHermes(join(__dirname, 'exportFiles.ts'));
   const result = resultSchema.parse(await runOnHermes(bundle, { font }));
@@ -42,5 +42,5 @@ export async function runExportChecks(): Promise<void> {
   assert.ok(fixes?.includes('Page 1 · Łódź, 1'), '"What to fix" has the blocker');
   assert.ok(notes?.includes('Ελληνικά ≥ 300 □'), 'The last page has the notes');
   assert.ok(notes?.includes('Page 3 of 3'), 'The last page has its page number');
-  console.log('ok: report, manifest and comparison');
+  console.log('ok - exports: report, manifest and comparison');
 }

@@ -25,6 +25,7 @@ export function listPlacementTexts(placement: PlacementFacts): string[] {
 }
 
 /** Required on first use, so that only text outside the standard fonts evaluates fontkit. */
-export function loadFontkit(): typeof import('@pdf-lib/fontkit') {
-  return require('@pdf-lib/fontkit');
+export function loadFontkit() {
+  const { fontkit }: typeof import('./fontkit') = require('./fontkit');
+  return fontkit;
 }

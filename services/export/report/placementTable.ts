@@ -1,115 +1,24 @@
-import { getPlacementName } from '@/constants/placementText';
-import { BAND_LABELS } from '@/constants/resultText';
-import { isLowBand } from '@/domain/bands';
 import type { PlacementFacts } from '@/domain/placement';
 import type { Units } from '@/domain/resolution';
 import type { ExportJob } from '@/services/export/exportJob';
-import { formatPlacementNote } from '@/services/export/placementNote';
 import { listPlacementTexts } from '@/services/export/printableText';
 import { forEachPlacementBatch } from '@/services/placementBatches';
-import { formatCount, formatDpi, formatPixelSize, formatPlacedSize } from '@/utils/formatNumbers';
+import { formatCount } from '@/utils/formatNumbers';
 
 import { drawBandIcon } from './bandMarks';
-import { type Alignment, LINE_HEIGHT, measureHeight, traceRectangle } from './canvas';
+import { LINE_HEIGHT, measureHeight, traceRectangle } from './canvas';
 import type { ReportDocument } from './reportDocument';
-import { BAND_COLORS, COLORS, RULE_COLOR, TEXT_STYLES } from './reportStyle';
-import type { TextStyle } from './typesetter';
+import { COLORS, RULE_COLOR, TEXT_STYLES } from './reportStyle';
+import { BAND_ICON_OFFSET, type Column, COLUMNS, IMAGE_COLUMN_OFFSET } from './tableColumns';
+import { TableKey } from './tableKey';
 
-interface Column {
-  heading: string;
-  /** From the left margin. */
-  offset: number;
-  width: number;
-  alignment?: Alignment;
-  getText(placement: PlacementFacts, units: Units): string;
-  getStyle(placement: PlacementFacts): TextStyle;
-}
-
-const UNKNOWN = '–';
 const PAGE_COLUMN_OFFSET = 6;
-const IMAGE_COLUMN_OFFSET = 38;
-const BAND_ICON_OFFSET = 330;
 const HEADER_HEIGHT = 18;
 const ROW_PADDING = 2.5;
 /** Keeps a row on one page, whatever the PDF calls an image. The manifest has the full text. */
 const MAX_CELL_LINE_COUNT = 12;
 /** The least height at which the table starts under "What to fix" rather than on a new page. */
 const MIN_START_HEIGHT = 200;
-
-/** Small enough that a usual color space, depth and filter take one line. */
-const FORMAT_STYLE = { ...TEXT_STYLES.smallSecondary, size: 7 };
-
-function describeFormat(placement: PlacementFacts): string {
-  const { colorSpace, bitsPerComponent, filters, hasSoftMask, isRotatedOrSkewed } = placement;
-  const facts = [
-    colorSpace,
-    bitsPerComponent !== null && `${bitsPerComponent}-bit`,
-    ...filters,
-    hasSoftMask && 'soft mask',
-    isRotatedOrSkewed && 'rotated or skewed',
-  ];
-  return facts.filter(Boolean).join(', ') || UNKNOWN;
-}
-
-function getResultStyle({ band }: PlacementFacts): TextStyle {
-  return { ...TEXT_STYLES.small, color: BAND_COLORS[band].text, isBold: isLowBand(band) };
-}
-
-/** The widths add up to the content width of A4, the narrower paper. */
-const COLUMNS: Column[] = [
-  {
-    heading: 'IMAGE',
-    offset: IMAGE_COLUMN_OFFSET,
-    width: 62,
-    getText: getPlacementName,
-    getStyle: () => TEXT_STYLES.small,
-  },
-  {
-    heading: 'PIXELS',
-    offset: 104,
-    width: 66,
-    alignment: 'right',
-    getText: ({ pixelWidth, pixelHeight }) =>
-      pixelWidth > 0 ? formatPixelSize(pixelWidth, pixelHeight) : UNKNOWN,
-    getStyle: () => TEXT_STYLES.small,
-  },
-  {
-    heading: 'PLACED SIZE',
-    offset: 174,
-    width: 72,
-    alignment: 'right',
-    getText: ({ placedWidthPt, placedHeightPt }, units) =>
-      placedWidthPt + placedHeightPt > 0
-        ? formatPlacedSize(placedWidthPt, placedHeightPt, units)
-        : UNKNOWN,
-    getStyle: () => TEXT_STYLES.small,
-  },
-  {
-    heading: 'DPI H × V',
-    offset: 250,
-    width: 66,
-    alignment: 'right',
-    getText: ({ effDpiH, effDpiV }) =>
-      effDpiH === null || effDpiV === null
-        ? UNKNOWN
-        : `${formatDpi(effDpiH)} × ${formatDpi(effDpiV)}`,
-    getStyle: ({ band }) => (isLowBand(band) ? TEXT_STYLES.smallBold : TEXT_STYLES.small),
-  },
-  {
-    heading: 'RESULT',
-    offset: BAND_ICON_OFFSET + 7,
-    width: 50,
-    getText: ({ band }) => BAND_LABELS[band],
-    getStyle: getResultStyle,
-  },
-  {
-    heading: 'COLOR AND ENCODING',
-    offset: 391,
-    width: 124,
-    getText: describeFormat,
-    getStyle: () => FORMAT_STYLE,
-  },
-];
 
 function getColumnX({ left }: ReportDocument, { offset, width, alignment }: Column): number {
   return left + offset + (alignment === 'right' ? width : 0);
@@ -140,6 +49,7 @@ function drawTableHeader(report: ReportDocument): void {
 function drawRow(
   report: ReportDocument,
   placement: PlacementFacts,
+  remarks: string,
   previousPageIndex: number | null,
   units: Units,
 ): void {
@@ -153,12 +63,11 @@ function drawRow(
       MAX_CELL_LINE_COUNT,
     ),
   }));
-  const note = formatPlacementNote(placement);
-  const noteLines = note
-    ? typesetter.wrapText(note, TEXT_STYLES.smallSecondary, report.width - IMAGE_COLUMN_OFFSET)
+  const remarkLines = remarks
+    ? typesetter.wrapText(remarks, TEXT_STYLES.smallSecondary, report.width - IMAGE_COLUMN_OFFSET)
     : [];
   const cellHeight = Math.max(...cells.map(({ lines }) => measureHeight(lines)));
-  const height = cellHeight + measureHeight(noteLines) + 2 * ROW_PADDING;
+  const height = cellHeight + measureHeight(remarkLines) + 2 * ROW_PADDING;
 
   const isUnderHeader = report.breakPageFor(height) || previousPageIndex === null;
   const startsGroup = placement.pageIndex !== previousPageIndex;
@@ -175,7 +84,7 @@ function drawRow(
   for (const { column, lines } of cells) {
     canvas.drawLines(lines, getColumnX(report, column), top, column.alignment);
   }
-  canvas.drawLines(noteLines, left + IMAGE_COLUMN_OFFSET, top + cellHeight);
+  canvas.drawLines(remarkLines, left + IMAGE_COLUMN_OFFSET, top + cellHeight);
   report.y += height;
 }
 
@@ -192,14 +101,16 @@ export async function drawPlacementTable(
     MIN_START_HEIGHT,
   );
 
+  const key = new TableKey();
   let previousPageIndex: number | null = null;
   await forEachPlacementBatch(job, placementCount, async (placements, fraction) => {
     await report.typesetter.loadFontFor(placements.flatMap(listPlacementTexts));
     for (const placement of placements) {
-      drawRow(report, placement, previousPageIndex, job.units);
+      drawRow(report, placement, key.addRemarks(placement), previousPageIndex, job.units);
       previousPageIndex = placement.pageIndex;
       await job.checkpoint();
     }
     onProgress(fraction);
   });
+  key.draw(report);
 }

@@ -74,9 +74,9 @@ export class ReportDocument {
     this.y = canvas.drawLines(lines, left, this.y) + 10;
   }
 
-  /** Draws a horizontal line from `left` to the right margin. */
-  drawRule(color: string, left = this.left): void {
-    const bounds = { x: left, y: this.y, width: this.right - left, height: 0.5 };
+  /** Draws a horizontal line between the margins. */
+  drawRule(color: string): void {
+    const bounds = { x: this.left, y: this.y, width: this.width, height: 0.5 };
     this.canvas.drawPath(traceRectangle(bounds), { fill: color });
   }
 

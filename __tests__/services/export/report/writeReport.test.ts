@@ -74,6 +74,14 @@ describe('the placement table', () => {
     expect(table).toContain('It lies entirely outside the page.');
   });
 
+  it('labels every visual check, and explains the label once', async () => {
+    const placement = createUnmeasuredPlacement('stencilMask');
+    const [, table = []] = await exportReportPages([placement, placement]);
+    const remark = 'Stencil mask · about 72 DPI, not counted in the gate';
+    expect(table.filter((line) => line === remark)).toHaveLength(2);
+    expect(table.filter((line) => line.startsWith('This is a 1-bit stencil'))).toHaveLength(1);
+  });
+
   it('shortens a name that would not fit on a page', async () => {
     const pages = await exportReportPages([
       createPlacement(300, { resourceName: 'x'.repeat(9000) }),
