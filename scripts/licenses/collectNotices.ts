@@ -1,18 +1,15 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { existsSync, readdirSync, readFileSync } from 'node:fs';
 import path from 'node:path';
 
 import { z } from 'zod';
 
 import type { LicenseNotice } from '@/services/licenses';
 
-import { EMBEDDED_WORKS, parsePackageName, SHIPPED_PACKAGE_NAMES } from './shippedPackages';
+import { EMBEDDED_WORKS, SHIPPED_PACKAGE_PATHS } from './shippedPackages';
 
-const ROOT_DIRECTORY = path.resolve(__dirname, '../..');
+const MODULES_DIRECTORY = path.resolve(__dirname, '../../node_modules');
 const LICENSE_FILE_NAME = /^(licen[cs]e|copying|notice)(\.(md|txt))?$/i;
 
-const lockfileSchema = z.object({
-  packages: z.record(z.string(), z.object({ dev: z.boolean().optional() })),
-});
 const manifestSchema = z.object({
   name: z.string(),
   version: z.string(),
@@ -23,49 +20,39 @@ const manifestSchema = z.object({
 });
 
 function readText(...segments: string[]): string {
-  return readFileSync(path.join(ROOT_DIRECTORY, ...segments), 'utf8')
+  return readFileSync(path.join(MODULES_DIRECTORY, ...segments), 'utf8')
     .replaceAll('\r\n', '\n')
     .trim();
 }
 
-function readManifest(packageDirectory: string) {
-  return manifestSchema.parse(JSON.parse(readText(packageDirectory, 'package.json')));
+function readManifest(packagePath: string) {
+  return manifestSchema.parse(JSON.parse(readText(packagePath, 'package.json')));
 }
 
-function readPackageNotice(packageDirectory: string): LicenseNotice {
-  const { name, version, license, author } = readManifest(packageDirectory);
-  const text = readdirSync(path.join(ROOT_DIRECTORY, packageDirectory))
+function readPackageNotice(packagePath: string): LicenseNotice {
+  const { name, version, license, author } = readManifest(packagePath);
+  const text = readdirSync(path.join(MODULES_DIRECTORY, packagePath))
     .filter((fileName) => LICENSE_FILE_NAME.test(fileName))
-    .map((fileName) => readText(packageDirectory, fileName))
+    .map((fileName) => readText(packagePath, fileName))
     .join('\n\n');
   // Some packages name their license without including its text.
   const declaration = `Published by ${author ?? `the ${name} authors`} under the ${license} license.`;
   return { name, version, license, text: text || declaration };
 }
 
-function listShippedPackageDirectories(): string[] {
-  const { packages } = lockfileSchema.parse(JSON.parse(readText('package-lock.json')));
-  return Object.entries(packages)
-    .filter(
-      ([directory, { dev }]) =>
-        !dev && SHIPPED_PACKAGE_NAMES.has(parsePackageName(directory) ?? ''),
-    )
-    .map(([directory]) => directory);
-}
-
-/** Returns one notice for each shipped package version and embedded work, sorted by name. */
+/** Returns one notice for each shipped package and embedded work, sorted by name. */
 export function collectNotices(): LicenseNotice[] {
-  const embeddedNotices = EMBEDDED_WORKS.map(([name, license, packageName, licensePath]) => ({
+  const packageNotices = [...SHIPPED_PACKAGE_PATHS]
+    // An upgrade can move a package, which must not fail the install. `check:bundles` reports it.
+    .filter((packagePath) => existsSync(path.join(MODULES_DIRECTORY, packagePath)))
+    .map(readPackageNotice);
+  const embeddedNotices = EMBEDDED_WORKS.map(([name, license, packagePath, licensePath]) => ({
     name,
-    version: readManifest(`node_modules/${packageName}`).version,
+    version: readManifest(packagePath).version,
     license,
-    text: readText('node_modules', packageName, licensePath),
+    text: readText(packagePath, licensePath),
   }));
-  const notices = [...listShippedPackageDirectories().map(readPackageNotice), ...embeddedNotices];
-  const noticesByKey = new Map(
-    notices.map((notice) => [`${notice.name}@${notice.version}`, notice]),
-  );
-  return [...noticesByKey.values()].sort((left, right) =>
+  return [...packageNotices, ...embeddedNotices].sort((left, right) =>
     left.name.localeCompare(right.name, 'en'),
   );
 }

@@ -4,22 +4,66 @@ import packageJson from '@/package.json';
 const INSTALL_TOOLS = ['patch-package'];
 
 /**
- * Indirect dependencies whose JavaScript or native code is in the app.
+ * Indirect dependencies whose JavaScript or native code is in the app, by path under node_modules.
  * `npm run check:bundles` names any bundled package that is missing here.
  */
 const INDIRECT_PACKAGES = [
   '@babel/runtime',
+  '@expo/devtools',
+  '@expo/dom-webview',
+  '@expo/log-box',
   '@pdf-lib/standard-fonts',
   '@pdf-lib/upng',
+  '@react-native/assets-registry',
+  '@react-native/js-polyfills',
+  '@react-native/normalize-colors',
+  '@react-native/virtualized-lists',
   '@react-navigation/core',
   '@react-navigation/elements',
   '@react-navigation/routers',
+  '@tanstack/query-core',
+  '@ungap/structured-clone',
+  'abort-controller',
+  'await-lock',
+  'color',
+  'color-convert',
+  'color-name',
+  'color-string',
+  'escape-string-regexp',
+  'event-target-shim',
+  'expo-font',
   'expo-modules-core',
+  'expo-modules-jsi',
+  'fast-base64-decode',
+  'fast-deep-equal',
+  'flow-enums-runtime',
+  'hoist-non-react-statics',
+  'hoist-non-react-statics/node_modules/react-is',
+  'invariant',
+  'memoize-one',
+  'metro/node_modules/metro-runtime',
+  'nanoid',
+  'nullthrows',
   'pako',
+  'pdf-lib/node_modules/tslib',
+  'promise',
+  'react-freeze',
+  'react-is',
+  'react-native-is-edge-to-edge',
+  'react-native-reanimated/node_modules/semver',
+  'regenerator-runtime',
   'scheduler',
+  'simple-swizzle',
+  'simple-swizzle/node_modules/is-arrayish',
+  'stacktrace-parser',
+  'tslib',
+  'use-latest-callback',
+  'warn-once',
+  'whatwg-fetch',
+  'whatwg-url-minimum',
 ];
 
-export const SHIPPED_PACKAGE_NAMES: ReadonlySet<string> = new Set([
+export const SHIPPED_PACKAGE_PATHS: ReadonlySet<string> = new Set([
   ...Object.keys(packageJson.dependencies).filter((name) => !INSTALL_TOOLS.includes(name)),
   ...INDIRECT_PACKAGES,
 ]);
@@ -37,8 +81,3 @@ export const EMBEDDED_WORKS = [
   ['qcms', 'MIT', 'pdfjs-dist', 'wasm/LICENSE_QCMS'],
   ['qcms bindings for pdf.js', 'MIT', 'pdfjs-dist', 'wasm/LICENSE_PDFJS_QCMS'],
 ] as const;
-
-/** Returns "b" for "node_modules/a/node_modules/b/index.js", and null outside node_modules. */
-export function parsePackageName(filePath: string): string | null {
-  return /.*node_modules\/((?:@[^/]+\/)?[^/]+)/.exec(filePath)?.[1] ?? null;
-}
