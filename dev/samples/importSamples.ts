@@ -7,6 +7,7 @@ import { subHours } from 'date-fns/subHours';
 
 import { SAMPLE_JOBS, type SampleJob } from './sampleJobs';
 
+const IMPORTED_KEY = 'samplesImported';
 const CATALOG_NOTES =
   'Printer needs final files by Friday noon.\n' +
   'Asked the studio for the original photos on pages 3, 8 and 12, and for a vector logo.';
@@ -42,13 +43,16 @@ export async function importSamples(
   const { auditRepository, keyValueStore, sourceFiles } = services;
 
   async function importSample(job: SampleJob, options: SampleOptions): Promise<string> {
-    const auditIdKey = `sample:${job.fileName}`;
-    const importedAuditId = await keyValueStore.getItem(auditIdKey);
-    if (importedAuditId !== null) return importedAuditId;
+    // A reload may have interrupted an earlier run.
+    const entries = await auditRepository.listAudits(job.jobName, { offset: 0, limit: 10 });
+    const existingEntry = entries.find(
+      (entry) => entry.kind === 'valid' && entry.audit.sourceFileName === job.fileName,
+    );
+    if (existingEntry) return existingEntry.id;
 
     const { parentAuditId } = options;
     const file = registerExternalFile(externalFiles, job.fileName, job.createPdf());
-    const auditId = await saveAuditDraft(
+    return saveAuditDraft(
       { sourceFiles, auditRepository: backdateRepository(auditRepository, options) },
       await createAuditDraft(services, file),
       {
@@ -56,10 +60,9 @@ export async function importSamples(
         parent: parentAuditId ? await auditRepository.getAudit(parentAuditId) : undefined,
       },
     );
-    await keyValueStore.setItem(auditIdKey, auditId);
-    return auditId;
   }
 
+  if ((await keyValueStore.getItem(IMPORTED_KEY)) !== null) return;
   await openStorage(services);
   await importSample(SAMPLE_JOBS.textOnly, { ageHours: 19 * 24 });
   await importSample(SAMPLE_JOBS.annualReport, { ageHours: 6 * 24 });
@@ -69,4 +72,5 @@ export async function importSamples(
     notes: CATALOG_NOTES,
   });
   await importSample(SAMPLE_JOBS.revisedCatalog, { ageHours: 1, parentAuditId });
+  await keyValueStore.setItem(IMPORTED_KEY, 'true');
 }
