@@ -4,6 +4,7 @@ import { registerRootComponent } from 'expo';
 
 import { createBrowserServices } from './browserServices';
 import { injectFault } from './faults';
+import { exposeRenderActivity } from './renderActivity';
 import { importSamples } from './samples/importSamples';
 
 async function startPreview(): Promise<void> {
@@ -11,7 +12,8 @@ async function startPreview(): Promise<void> {
   const services = await createBrowserServices(externalFiles);
   const parameters = new URLSearchParams(location.search);
   if (parameters.has('samples')) await importSamples(services, externalFiles);
-  const appServices = injectFault(services, parameters.get('fault'));
+  const pageRenderer = exposeRenderActivity(services.pageRenderer);
+  const appServices = injectFault({ ...services, pageRenderer }, parameters.get('fault'));
   registerRootComponent(() => <App services={appServices} />);
 }
 

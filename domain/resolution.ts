@@ -12,8 +12,8 @@ type PlacementSize = Pick<
   'pixelWidth' | 'pixelHeight' | 'placedWidthPt' | 'placedHeightPt'
 >;
 
-/** Absorbs the rounding of coordinates in a PDF, so that 2100.0001 px is not 2101 px. */
-const PIXEL_TOLERANCE = 0.01;
+/** Absorbs the rounding of coordinates in a PDF, so that 2100.001 px is not 2101 px. */
+const RELATIVE_TOLERANCE = 1e-5;
 
 /** Returns the DPI rounded to one decimal. This is the only rounding that a DPI value gets. */
 export function computeEffectiveDpi(pixelCount: number, placedLengthPt: number): number {
@@ -39,7 +39,7 @@ export interface ResolutionFix {
 }
 
 function computeRequiredPixels(placedLengthPt: number): number {
-  return Math.max(1, Math.ceil((placedLengthPt / POINTS_PER_INCH) * TARGET_DPI - PIXEL_TOLERANCE));
+  return Math.ceil((placedLengthPt / POINTS_PER_INCH) * TARGET_DPI * (1 - RELATIVE_TOLERANCE));
 }
 
 export function computeResolutionFix(size: PlacementSize): ResolutionFix {

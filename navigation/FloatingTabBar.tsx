@@ -1,5 +1,6 @@
 import type { BottomTabBarProps } from '@react-navigation/bottom-tabs';
 import { getFocusedRouteNameFromRoute } from '@react-navigation/native';
+import { LinearGradient } from 'expo-linear-gradient';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
@@ -34,7 +35,15 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
   const hasImportButton = tabRoute?.name !== 'Audits' || totals?.auditCount !== 0;
 
   return (
-    <View style={[styles.dock, { bottom: bottomOffset, left: insets.left, right: insets.right }]}>
+    <View
+      style={[styles.dock, { paddingBottom: bottomOffset, left: insets.left, right: insets.right }]}
+    >
+      {/* Fades the content that scrolls beneath the buttons. */}
+      <LinearGradient
+        colors={[`${colors.background}00`, colors.background]}
+        locations={[0, 0.55]}
+        style={styles.fade}
+      />
       <View style={styles.row}>
         <TabSwitcher activeIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
         {hasImportButton && (
@@ -63,7 +72,14 @@ export function FloatingTabBar({ state, navigation, insets }: BottomTabBarProps)
 }
 
 const styles = StyleSheet.create({
-  dock: { position: 'absolute', alignItems: 'center', pointerEvents: 'box-none' },
+  dock: {
+    position: 'absolute',
+    bottom: 0,
+    paddingTop: 20,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  fade: { position: 'absolute', inset: 0, pointerEvents: 'none' },
   row: {
     width: '100%',
     maxWidth: LAYOUT.maxContentWidth,

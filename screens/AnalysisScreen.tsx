@@ -36,8 +36,7 @@ export function AnalysisScreen({ route, navigation }: AuditsScreenProps<'Analysi
   return (
     <Screen
       title={parentAuditId === null ? 'Name this job' : 'Name this revision'}
-      subtitle={file.name}
-      subtitleSuffix={describeContents(pages.length, placements.length)}
+      subtitle={[file.name, describeContents(pages.length, placements.length)]}
       onBack={goBack}
     >
       {parentAuditId !== null && parent.data === undefined ? (

@@ -23,7 +23,7 @@ export function ComparisonScreen({ route, navigation }: AuditsScreenProps<'Compa
           {(newAudit) => (
             <Screen
               title={TITLE}
-              subtitle={`${oldAudit.sourceFileName} → ${newAudit.sourceFileName}`}
+              subtitle={[oldAudit.sourceFileName, `→ ${newAudit.sourceFileName}`]}
               onBack={goBack}
             >
               {comparison.data ? (

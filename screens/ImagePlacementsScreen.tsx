@@ -8,15 +8,13 @@ const TITLE = 'Uses of this image';
 
 export function ImagePlacementsScreen({ route, navigation }: AuditsScreenProps<'ImagePlacements'>) {
   const { auditId, query } = route.params;
+  const filterNotes = query.filter === 'all' ? [] : [`${FILTER_LABELS[query.filter]} only`];
   return (
     <AuditLoader auditId={auditId} title={TITLE}>
       {(audit) => (
         <Screen
           title={TITLE}
-          subtitle={audit.jobName}
-          subtitleSuffix={
-            query.filter === 'all' ? undefined : `${FILTER_LABELS[query.filter]} only`
-          }
+          subtitle={[audit.jobName, ...filterNotes]}
           onBack={() => navigation.goBack()}
         >
           <PlacementList

@@ -75,7 +75,7 @@ function PlacementDetail({ audit, route, navigation }: Props & { audit: Audit })
   return (
     <Screen
       title={getPlacementTitle(placement)}
-      subtitleSuffix={position ? describePosition(position, query.filter) : undefined}
+      subtitle={position ? describePosition(position, query.filter) : undefined}
       onBack={goBack}
       headerActions={
         position?.totalCount !== 1 &&

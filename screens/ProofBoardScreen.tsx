@@ -18,7 +18,6 @@ import {
 } from '@/components/ui/icons';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
-import { ScreenFooter } from '@/components/ui/ScreenFooter';
 import { describeContents, describeResult } from '@/constants/resultText';
 import type { Audit } from '@/domain/audit';
 import type { PlacementFilter } from '@/domain/placementQuery';
@@ -71,8 +70,7 @@ function ProofBoard({ audit, navigation }: { audit: Audit; navigation: Props['na
   return (
     <Screen
       title={audit.jobName}
-      subtitle={audit.sourceFileName}
-      subtitleSuffix={describeContents(audit.pageCount, audit.placementCount)}
+      subtitle={[audit.sourceFileName, describeContents(audit.pageCount, audit.placementCount)]}
       onBack={() => navigation.goBack()}
     >
       <ScreenContent bottomInset={0}>
@@ -110,9 +108,7 @@ function ProofBoard({ audit, navigation }: { audit: Audit; navigation: Props['na
           }
         />
       </ScreenContent>
-      <ScreenFooter>
-        <CaveatLine />
-      </ScreenFooter>
+      <CaveatLine />
       {isExportOpen && <ExportSheet audit={audit} onClose={() => setIsExportOpen(false)} />}
     </Screen>
   );

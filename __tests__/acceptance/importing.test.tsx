@@ -12,7 +12,7 @@ import {
   typeText,
 } from '@/test/appDriver';
 import { createImagePdf } from '@/test/imagePdf';
-import { createPasswordProtectedPdf } from '@/test/passwordProtectedPdf';
+import { buildEncryptedPdf } from '@/test/pdfEdits';
 import { PdfBuilder } from '@/test/pdfBuilder';
 import { createTestDevice } from '@/test/testServices';
 
@@ -47,7 +47,7 @@ it('check 7: refuses a password-protected PDF and keeps the audit count', async 
   const device = await launchWithAudit(PASSING_PDF);
   await press('Back');
 
-  await pickPdf(device, createPasswordProtectedPdf());
+  await pickPdf(device, buildEncryptedPdf('secret'));
 
   expect(await screen.findByText('This PDF needs a password')).toBeVisible();
   await press('Back');

@@ -19,7 +19,6 @@ export function AuditCard({ audit }: { audit: Audit }) {
       <View style={styles.row}>
         <View style={styles.cover}>
           <PagePreview
-            key={audit.id}
             audit={audit}
             pageIndex={1}
             maxWidth={COVER_WIDTH}

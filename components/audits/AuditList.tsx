@@ -37,6 +37,8 @@ export function AuditList({ search, onOpen }: AuditListProps) {
       return <InvalidAuditRow jobName={jobName} onDelete={confirmDelete} />;
     return (
       <AuditRow
+        // The key resets the swipe state when the list recycles this cell for another audit.
+        key={auditId}
         audit={entry.audit}
         onOpen={() => onOpen(auditId)}
         onShowMenu={() => setPrompt({ step: 'menu', auditId, jobName })}

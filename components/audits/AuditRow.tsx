@@ -27,6 +27,7 @@ interface AuditRowProps {
 export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: AuditRowProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
+  const isSwipedRef = useRef(false);
   const actions = [
     { name: 'Duplicate', icon: CopyIcon, color: colors.accent, run: onDuplicate },
     { name: 'Delete', icon: Trash2Icon, color: colors.destructive, run: onDelete },
@@ -38,6 +39,11 @@ export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: A
     describeContents(audit.pageCount, audit.placementCount),
     formatModifiedDate(audit.updatedAt),
   ].join(', ');
+
+  /** A touch that reveals or hides the actions is not a press on the row. */
+  function runUnlessSwiped(action: () => void): void {
+    if (!isSwipedRef.current) action();
+  }
 
   const renderActions = () => (
     <View aria-hidden style={styles.actions}>
@@ -61,18 +67,18 @@ export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: A
   );
 
   return (
-    // The key closes the actions when the list recycles this row for another audit.
     <ReanimatedSwipeable
-      key={audit.id}
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
+      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
+      onSwipeableClose={() => (isSwipedRef.current = false)}
     >
       <PressableScale
         isRow
         label={label}
-        onPress={onOpen}
-        onLongPress={onShowMenu}
+        onPress={() => runUnlessSwiped(onOpen)}
+        onLongPress={() => runUnlessSwiped(onShowMenu)}
         accessibilityActions={actions.map(({ name }) => ({ name, label: name }))}
         onAccessibilityAction={({ nativeEvent }) =>
           actions.find(({ name }) => name === nativeEvent.actionName)?.run()

@@ -46,7 +46,7 @@ export function SearchField({
 const styles = StyleSheet.create({
   field: {
     marginHorizontal: 3,
-    marginBottom: 3,
+    marginBottom: 5,
     paddingLeft: 13,
     borderRadius: 13,
     flexDirection: 'row',

@@ -44,7 +44,7 @@ const styles = StyleSheet.create({
   card: {
     alignItems: 'center',
     paddingHorizontal: 4,
-    paddingVertical: 10,
+    paddingVertical: 8,
     gap: 4,
     borderRadius: 14,
   },

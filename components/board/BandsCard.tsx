@@ -25,7 +25,7 @@ export function BandsCard({ bandCounts, onSelectBand }: BandsCardProps) {
 
   return (
     <Card style={hasVisualChecks && styles.cardWithLink}>
-      <BandBar bandCounts={bandCounts} height={12} />
+      <BandBar bandCounts={bandCounts} height={10} />
       <View>
         <View style={styles.tiles}>
           {MEASURED_BANDS.map((band) => (
@@ -57,7 +57,7 @@ export function BandsCard({ bandCounts, onSelectBand }: BandsCardProps) {
 }
 
 const styles = StyleSheet.create({
-  cardWithLink: { paddingBottom: 2 },
+  cardWithLink: { paddingBottom: 0 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },
   tile: { flexGrow: 1, minWidth: '21%' },
   halfWidthTile: { flexGrow: 1, minWidth: '45%' },

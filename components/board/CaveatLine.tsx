@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
@@ -11,9 +12,13 @@ import { FULL_CAVEAT, PREVIEW_CAVEAT, SHORT_CAVEAT } from '@/constants/resultTex
 import { LAYOUT } from '@/constants/theme';
 import { useTheme } from '@/hooks/useTheme';
 
-/** The short caveat, which opens the full one. */
+/** The padding below the text, which may overlap the safe area inset. */
+const LINE_PADDING = 14;
+
+/** The short caveat, pinned below the content. It opens the full one. */
 export function CaveatLine() {
   const { colors } = useTheme();
+  const { bottom } = useSafeAreaInsets();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const closeSheet = () => setIsSheetOpen(false);
 
@@ -24,7 +29,7 @@ export function CaveatLine() {
         label={SHORT_CAVEAT}
         accessibilityHint="Explains what the results mean"
         onPress={() => setIsSheetOpen(true)}
-        style={styles.line}
+        style={[styles.line, { marginBottom: Math.max(0, bottom - LINE_PADDING) }]}
       >
         <InfoIcon size={15} color={colors.textSecondary} />
         <AppText
@@ -56,6 +61,7 @@ export function CaveatLine() {
 const styles = StyleSheet.create({
   line: {
     minHeight: LAYOUT.minTouchTarget,
+    paddingHorizontal: LAYOUT.gutter,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',

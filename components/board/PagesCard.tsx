@@ -12,8 +12,8 @@ import { usePagesToFix } from '@/hooks/usePlacementQueries';
 import { formatDpi } from '@/utils/formatNumbers';
 
 const MAX_PAGE_COUNT = 12;
-const PREVIEW_WIDTH = 84;
-const PREVIEW_HEIGHT = 108;
+const PREVIEW_WIDTH = 104;
+const PREVIEW_HEIGHT = 88;
 
 interface PagesCardProps {
   audit: Audit;
@@ -35,7 +35,7 @@ export function PagesCard({ audit, onOpenPage }: PagesCardProps) {
   const truncationNote = pagesToFix.length > MAX_PAGE_COUNT ? ` · worst ${MAX_PAGE_COUNT}` : '';
 
   return (
-    <Card heading={hasPagesToFix ? `Pages to fix${truncationNote}` : 'Pages'}>
+    <Card style={styles.card} heading={hasPagesToFix ? `Pages to fix${truncationNote}` : 'Pages'}>
       <ScrollView
         horizontal
         showsHorizontalScrollIndicator={false}
@@ -57,10 +57,13 @@ export function PagesCard({ audit, onOpenPage }: PagesCardProps) {
                 maxHeight={PREVIEW_HEIGHT}
               />
             </View>
-            <AppText variant="small" tone="textSecondary">
-              Page {pageIndex}
-            </AppText>
-            {minDpi !== null && <BandChip band={classifyBand(minDpi)} label={formatDpi(minDpi)} />}
+            {minDpi === null ? (
+              <AppText variant="small" tone="textSecondary">
+                p. {pageIndex}
+              </AppText>
+            ) : (
+              <BandChip band={classifyBand(minDpi)} label={`p. ${pageIndex}`} />
+            )}
           </PressableScale>
         ))}
       </ScrollView>
@@ -69,9 +72,10 @@ export function PagesCard({ audit, onOpenPage }: PagesCardProps) {
 }
 
 const styles = StyleSheet.create({
+  card: { paddingVertical: 12, gap: 4 },
   scrollView: { marginHorizontal: -LAYOUT.cardPadding },
-  pages: { paddingHorizontal: LAYOUT.cardPadding, gap: 10, alignItems: 'flex-end' },
-  page: { alignItems: 'center', gap: 4 },
+  pages: { paddingTop: 4, paddingHorizontal: LAYOUT.cardPadding, gap: 10, alignItems: 'flex-end' },
+  page: { alignItems: 'center', gap: 5 },
   preview: {
     minWidth: LAYOUT.minTouchTarget,
     minHeight: LAYOUT.minTouchTarget,

@@ -28,20 +28,23 @@ export function PictureCard({ audit, placement, onOpenPage }: PictureCardProps) 
   const { colors } = useTheme();
   const columnWidth = Math.min(useWindowDimensions().width, LAYOUT.maxContentWidth);
   const contentWidth = columnWidth - 2 * (LAYOUT.gutter + PADDING + 1) - GAP;
-  const pageWidth = Math.round(contentWidth * PAGE_WIDTH_FRACTION);
+  const hasPicture = placement.matrix !== null;
+  const pageWidth = hasPicture ? Math.round(contentWidth * PAGE_WIDTH_FRACTION) : contentWidth;
   const height = Math.round(contentWidth * HEIGHT_FRACTION);
 
   return (
     <PressableScale isRow label={`View on page ${placement.pageIndex}`} onPress={onOpenPage}>
       <Card style={[styles.card, { backgroundColor: colors.inset }]}>
         <View style={styles.pictures}>
-          <PlacementPicture
-            audit={audit}
-            placement={placement}
-            width={contentWidth - pageWidth}
-            height={height}
-            contentFit="contain"
-          />
+          {hasPicture && (
+            <PlacementPicture
+              audit={audit}
+              placement={placement}
+              width={contentWidth - pageWidth}
+              height={height}
+              contentFit="contain"
+            />
+          )}
           <View style={[styles.page, { width: pageWidth, height }]}>
             <PagePreview
               audit={audit}
@@ -65,7 +68,7 @@ export function PictureCard({ audit, placement, onOpenPage }: PictureCardProps) 
 
 const styles = StyleSheet.create({
   card: { padding: PADDING, gap: 8 },
-  pictures: { flexDirection: 'row', gap: GAP },
+  pictures: { flexDirection: 'row', justifyContent: 'center', gap: GAP },
   page: { alignItems: 'center', justifyContent: 'center' },
   footer: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   caveat: { flex: 1, fontWeight: '500' },

@@ -10,8 +10,6 @@ import {
   formatPlacedSize,
 } from '@/utils/formatNumbers';
 
-const UNKNOWN = 'Unknown';
-
 function formatMeasuredDpi(dpi: number | null): string {
   return dpi === null ? 'Not measured' : formatDpi(dpi);
 }
@@ -34,6 +32,7 @@ export function listPlacementFacts(
   units: Units,
 ): { label: string; value: string }[] {
   const { pixelWidth, pixelHeight, placedWidthPt, placedHeightPt, filters } = placement;
+  const unknown = placement.unmeasuredReason === 'shading' ? 'Not applicable' : 'Unknown';
   const hasPixels = pixelWidth > 0;
   const hasPlacedSize = placedWidthPt > 0 || placedHeightPt > 0;
   const otherPages =
@@ -42,14 +41,14 @@ export function listPlacementFacts(
   return [
     { label: 'Page', value: formatNumber(placement.pageIndex) },
     { label: 'Resource name', value: getPlacementName(placement) },
-    { label: 'Pixels', value: hasPixels ? formatPixelSize(pixelWidth, pixelHeight) : UNKNOWN },
-    { label: 'Placed size', value: hasPlacedSize ? formatBothUnits(placement, units) : UNKNOWN },
+    { label: 'Pixels', value: hasPixels ? formatPixelSize(pixelWidth, pixelHeight) : unknown },
+    { label: 'Placed size', value: hasPlacedSize ? formatBothUnits(placement, units) : unknown },
     { label: 'DPI horizontal', value: formatMeasuredDpi(placement.effDpiH) },
     { label: 'DPI vertical', value: formatMeasuredDpi(placement.effDpiV) },
     { label: 'Minimum DPI', value: formatMeasuredDpi(placement.minDpi) },
     { label: 'Band', value: BAND_LABELS[placement.band] },
-    { label: 'Bits per component', value: placement.bitsPerComponent?.toString() ?? UNKNOWN },
-    { label: 'Color space', value: placement.colorSpace || UNKNOWN },
+    { label: 'Bits per component', value: placement.bitsPerComponent?.toString() ?? unknown },
+    { label: 'Color space', value: placement.colorSpace || unknown },
     { label: filters.length > 1 ? 'Filters' : 'Filter', value: filters.join(', ') || 'None' },
     { label: 'Soft mask', value: formatBoolean(placement.hasSoftMask) },
     { label: 'Rotated or skewed', value: formatBoolean(placement.isRotatedOrSkewed) },

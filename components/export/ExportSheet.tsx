@@ -70,5 +70,5 @@ export function ExportSheet({ audit, onClose }: { audit: Audit; onClose: () => v
 const styles = StyleSheet.create({
   // As tall as the Cancel button, so that the options do not move when it appears.
   footer: { minHeight: 50, justifyContent: 'center' },
-  note: { textAlign: 'center' },
+  note: { fontSize: 12, textAlign: 'center' },
 });

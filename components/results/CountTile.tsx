@@ -37,7 +37,7 @@ const styles = StyleSheet.create({
   tile: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingVertical: 9,
+    paddingVertical: 7,
     paddingHorizontal: 5,
     borderRadius: 12,
   },

@@ -66,7 +66,7 @@ export function GateCard({ summary, onPress }: GateCardProps) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: 6 },
-  descriptionRow: { flexDirection: 'row', alignItems: 'center', gap: 4 },
+  card: { paddingVertical: 13, gap: 3 },
+  descriptionRow: { flexDirection: 'row', alignItems: 'center', gap: 4, paddingBottom: 2 },
   description: { flex: 1 },
 });

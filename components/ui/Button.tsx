@@ -21,6 +21,7 @@ interface ButtonProps {
   variant?: keyof typeof TONES_BY_VARIANT;
   icon?: Icon;
   isBusy?: boolean;
+  isDisabled?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -30,6 +31,7 @@ export function Button({
   variant = 'primary',
   icon: ButtonIcon,
   isBusy = false,
+  isDisabled,
   style,
 }: ButtonProps) {
   const { colors } = useTheme();
@@ -39,6 +41,7 @@ export function Button({
     <PressableScale
       label={label}
       aria-busy={isBusy}
+      disabled={isDisabled}
       onPress={onPress}
       style={[styles.button, { backgroundColor: colors[background] }, style]}
     >

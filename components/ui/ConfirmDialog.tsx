@@ -31,7 +31,13 @@ export function ConfirmDialog(props: ConfirmDialogProps) {
         <AppText tone="textSecondary">{message}</AppText>
       </ScrollView>
       <View style={styles.buttons}>
-        <Button label="Cancel" variant="secondary" onPress={onCancel} style={styles.button} />
+        <Button
+          label="Cancel"
+          variant="secondary"
+          isDisabled={isBusy}
+          onPress={onCancel}
+          style={styles.button}
+        />
         <Button
           label={confirmLabel}
           variant="destructive"

@@ -48,7 +48,7 @@ export function LinkRow(props: LinkRowProps) {
 
 const styles = StyleSheet.create({
   row: {
-    minHeight: LAYOUT.minTouchTarget + 4,
+    minHeight: LAYOUT.minTouchTarget + 2,
     paddingVertical: 10,
     flexDirection: 'row',
     alignItems: 'center',

@@ -10,10 +10,8 @@ import { ChevronLeftIcon } from './icons';
 
 export interface ScreenHeaderProps {
   title: string;
-  /** Shortened in the middle if it does not fit on one line. */
-  subtitle?: string;
-  /** Follows the subtitle, or wraps below it. It is never shortened. */
-  subtitleSuffix?: string;
+  /** Several parts share a line if they fit. A part wider than the line is shortened. */
+  subtitle?: string | string[];
   /** A tab root has a larger title. */
   isTabRoot?: boolean;
   onBack?: () => void;
@@ -25,11 +23,10 @@ export interface ScreenHeaderProps {
 
 /** The header does not scroll, so larger text would leave too little room for content. */
 const MAX_FONT_SCALE = 1.3;
-const SUBTITLE_PROPS = { tone: 'onAccent', maxFontSizeMultiplier: MAX_FONT_SCALE } as const;
 
 export function ScreenHeader(props: ScreenHeaderProps) {
-  const { title, subtitle, subtitleSuffix, isTabRoot, onBack, headerActions, headerAccessory } =
-    props;
+  const { title, isTabRoot, onBack, headerActions, headerAccessory } = props;
+  const subtitles = [props.subtitle ?? []].flat();
   return (
     <BrandGradient style={styles.header}>
       <View style={styles.row}>
@@ -45,21 +42,18 @@ export function ScreenHeader(props: ScreenHeaderProps) {
             {title}
           </AppText>
           <View style={styles.subtitles}>
-            {subtitle && (
+            {subtitles.map((subtitle) => (
               <AppText
-                {...SUBTITLE_PROPS}
+                key={subtitle}
+                tone="onAccent"
                 numberOfLines={1}
                 ellipsizeMode="middle"
+                maxFontSizeMultiplier={MAX_FONT_SCALE}
                 style={styles.subtitle}
               >
                 {subtitle}
               </AppText>
-            )}
-            {subtitleSuffix && (
-              <AppText {...SUBTITLE_PROPS} style={styles.subtitle}>
-                {subtitleSuffix}
-              </AppText>
-            )}
+            ))}
           </View>
         </View>
         {headerActions}
@@ -73,12 +67,13 @@ const styles = StyleSheet.create({
   header: {
     marginHorizontal: LAYOUT.gutter,
     marginTop: 8,
-    padding: 13,
+    paddingHorizontal: 13,
+    paddingVertical: 11,
     borderRadius: 18,
     gap: 10,
   },
-  row: { minHeight: LAYOUT.minTouchTarget, flexDirection: 'row', alignItems: 'center', gap: 7 },
+  row: { minHeight: LAYOUT.minTouchTarget + 4, flexDirection: 'row', alignItems: 'center', gap: 7 },
   titles: { flex: 1, paddingLeft: 5 },
   subtitles: { flexDirection: 'row', flexWrap: 'wrap', columnGap: 12 },
-  subtitle: { maxWidth: '100%', fontSize: 12.5, lineHeight: 17, fontWeight: '500' },
+  subtitle: { maxWidth: '100%', fontSize: 12.5, lineHeight: 16, fontWeight: '500' },
 });

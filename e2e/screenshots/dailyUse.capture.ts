@@ -1,7 +1,7 @@
 import type { FaultName } from '@/dev/faults';
 
-import type { PreviewApp } from '../support/previewApp';
 import { defineTour } from './variants';
+import type { PreviewApp } from '../support/previewApp';
 
 const CATALOG = /^Spring catalog, /;
 const GATE_CARD = /^(Blocked|Review|Pass), /;

@@ -1,7 +1,7 @@
 import { SAMPLE_JOBS } from '@/dev/samples/sampleJobs';
 import { createImagePdf } from '@/test/imagePdf';
+import { buildEncryptedPdf } from '@/test/pdfEdits';
 import { PdfBuilder } from '@/test/pdfBuilder';
-import { createPasswordProtectedPdf } from '@/test/passwordProtectedPdf';
 
 import { defineTour } from './variants';
 
@@ -46,7 +46,8 @@ defineTour('import', async (app, capture) => {
   await app.press('Back');
 
   const refusedFiles = {
-    password: createPasswordProtectedPdf(),
+    password: buildEncryptedPdf('secret'),
+    encrypted: buildEncryptedPdf(''),
     'not-pdf': new TextEncoder().encode('<html></html>'),
     damaged: catalogPdf.subarray(0, 200),
   };

@@ -5,8 +5,8 @@ const VIEWPORTS = [
   { width: 390, height: 844 },
   { width: 820, height: 1180 },
 ];
-/** Long enough for animations to end and for the visible pages to render. */
-const SETTLE_MS = 1500;
+/** Long enough for an animation to end, and for a screen to request its page images. */
+const SETTLE_MS = 600;
 
 export type Capture = (name: string) => Promise<void>;
 
@@ -23,6 +23,8 @@ export function defineTour(
         test(title, async ({ app, page }) => {
           test.slow();
           await tour(app, async (name) => {
+            await page.waitForTimeout(SETTLE_MS);
+            await page.locator('body:not([data-rendering])').waitFor();
             await page.waitForTimeout(SETTLE_MS);
             await page.screenshot({ path: `screenshots/${variant}/${name}.png` });
           });
