@@ -42,6 +42,21 @@ const IMAGE_RULES: MatchRule[] = [
   ...preferUnchanged({ getKey: ({ imageId }) => imageId }),
 ];
 
+function describeLowPixelSize({ band, pixelWidth, pixelHeight }: Placement): string | null {
+  return isLowBand(band) ? `${pixelWidth} ${pixelHeight}` : null;
+}
+
+/** Other compression changes a fingerprint, but a low image keeps its pixel size. */
+const LOW_PIXEL_SIZE_RULES: MatchRule[] = [
+  {
+    getKey({ frameId, placement }) {
+      const pixelSize = describeLowPixelSize(placement);
+      return pixelSize && `${pixelSize} ${frameId}`;
+    },
+  },
+  { getKey: ({ placement }) => describeLowPixelSize(placement) },
+];
+
 const FRAME_RULES = preferUnchanged({
   getKey: ({ frameId, placement }) => (placement.pixelWidth > 0 ? frameId : null),
 });
@@ -109,6 +124,7 @@ export function* matchPlacements(oldIndex: DocumentIndex, newIndex: DocumentInde
 
   for (const { entries, counterpart } of oldIndex.pages) {
     if (counterpart === null) continue;
+    yield* applyRules(LOW_PIXEL_SIZE_RULES, entries, counterpart.entries);
     yield* applyRules(FRAME_RULES, entries, counterpart.entries);
     yield* matchByOverlap(yield* listUnlinked(entries), yield* listUnlinked(counterpart.entries));
     yield* applyRules(NAME_RULES, entries, counterpart.entries);

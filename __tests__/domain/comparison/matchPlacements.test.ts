@@ -70,6 +70,14 @@ describe('does not count a low image as fixed', () => {
     expect(describeListedRows(comparison)).toEqual(['same stillLow 1>1']);
   });
 
+  it('if it was encoded again and swapped frames with a good one', async () => {
+    const comparison = await comparePages(
+      [[placePicture('low', 100, 0), placePicture('good', 300, 1)]],
+      [[placePicture('good, encoded again', 300, 0), placePicture('low, encoded again', 100, 1)]],
+    );
+    expect(comparison.outcomeCounts).toMatchObject({ fixed: 0, stillLow: 1, newlyLow: 0 });
+  });
+
   it('if it moved to another page and a good one took its frame', async () => {
     const first = placePicture('first', 300, 1);
     const second = placePicture('second', 300, 1);
