@@ -3,7 +3,7 @@ import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { AppText } from '@/components/ui/AppText';
 import { Button } from '@/components/ui/Button';
 import { Card } from '@/components/ui/Card';
-import { RotateCcwIcon } from '@/components/ui/icons';
+import { LAYOUT } from '@/constants/theme';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useTheme } from '@/hooks/useTheme';
 import { type RenderErrorCode, toRenderError } from '@/services/rendering/pageRenderer';
@@ -44,14 +44,19 @@ export function RenderStatus({ isRendering, error, onRetry }: RenderStatusProps)
       {message !== null && (
         <Card style={[styles.error, { boxShadow: `0 4px 16px ${colors.shadow}` }]}>
           <View accessible role="alert" style={styles.message}>
-            <AppText variant="strong" maxFontSizeMultiplier={MAX_FONT_SCALE}>
+            <AppText variant="label" maxFontSizeMultiplier={MAX_FONT_SCALE}>
               {message}
             </AppText>
             <AppText variant="caption" tone="textSecondary" maxFontSizeMultiplier={MAX_FONT_SCALE}>
-              The measurements are not affected.
+              Results are not affected.
             </AppText>
           </View>
-          <Button label="Try again" variant="secondary" icon={RotateCcwIcon} onPress={onRetry} />
+          <Button
+            label="Try again"
+            variant="secondary"
+            style={styles.retryButton}
+            onPress={onRetry}
+          />
         </Card>
       )}
     </View>
@@ -59,7 +64,7 @@ export function RenderStatus({ isRendering, error, onRetry }: RenderStatusProps)
 }
 
 const styles = StyleSheet.create({
-  container: { position: 'absolute', left: 10, right: 10, bottom: 10, pointerEvents: 'box-none' },
+  container: { position: 'absolute', left: 8, right: 8, top: 8, pointerEvents: 'box-none' },
   progress: {
     alignSelf: 'center',
     flexDirection: 'row',
@@ -69,6 +74,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: 12,
     pointerEvents: 'none',
   },
-  error: { padding: 12 },
-  message: { gap: 2 },
+  error: { flexDirection: 'row', alignItems: 'center', gap: 8, padding: 8, paddingLeft: 12 },
+  message: { flex: 1 },
+  retryButton: { minHeight: LAYOUT.minTouchTarget, paddingHorizontal: 12 },
 });
