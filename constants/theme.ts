@@ -102,6 +102,9 @@ export const BAND_BY_GATE_STATE: Record<GateState, Band> = {
 export const LAYOUT = {
   /** Horizontal margin of the header and of cards, and the gap between cards. */
   gutter: 10,
+  /** Together these make one gutter. Scrolled content is clipped between them. */
+  headerMarginBottom: 6,
+  contentPaddingTop: 4,
   cardPadding: 16,
   cardRadius: 16,
   minTouchTarget: 44,

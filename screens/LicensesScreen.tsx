@@ -10,6 +10,14 @@ import { Sheet } from '@/components/ui/Sheet';
 import type { SettingsScreenProps } from '@/navigation/routes';
 import { type LicenseNotice, loadLicenseNotices } from '@/services/licenses';
 
+/** License files are wrapped at 80 columns, which is ragged on a phone. */
+function unwrapParagraphs(text: string): string {
+  return text
+    .split(/\n\s*\n/)
+    .map((paragraph) => paragraph.trim().replace(/\s+/g, ' '))
+    .join('\n\n');
+}
+
 export function LicensesScreen({ navigation }: SettingsScreenProps<'Licenses'>) {
   const [notices] = useState(loadLicenseNotices);
   const [openNotice, setOpenNotice] = useState<LicenseNotice | null>(null);
@@ -37,7 +45,7 @@ export function LicensesScreen({ navigation }: SettingsScreenProps<'Licenses'>) 
         <Overlay onClose={closeNotice}>
           <Sheet title={openNotice.name} onClose={closeNotice}>
             <AppText variant="caption" selectable>
-              {openNotice.text}
+              {unwrapParagraphs(openNotice.text)}
             </AppText>
           </Sheet>
         </Overlay>

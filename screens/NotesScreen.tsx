@@ -83,7 +83,7 @@ function NotesForm({ audit }: { audit: Audit }) {
 }
 
 const styles = StyleSheet.create({
-  failure: { paddingHorizontal: LAYOUT.gutter, paddingTop: LAYOUT.gutter, gap: 8 },
+  failure: { paddingHorizontal: LAYOUT.gutter, paddingVertical: LAYOUT.contentPaddingTop, gap: 8 },
   buttons: { flexDirection: 'row', flexWrap: 'wrap', gap: 8 },
   button: { flexGrow: 1 },
   notes: { minHeight: 260, lineHeight: 22 },

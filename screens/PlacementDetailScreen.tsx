@@ -2,41 +2,25 @@ import { AuditLoader } from '@/components/app/AuditLoader';
 import { AdviceCards } from '@/components/detail/AdviceCards';
 import { listPlacementFacts } from '@/components/detail/listPlacementFacts';
 import { PictureCard } from '@/components/detail/PictureCard';
+import { PlacementPager } from '@/components/detail/PlacementPager';
 import { ResolutionCard } from '@/components/detail/ResolutionCard';
 import { FactRow } from '@/components/ui/FactRow';
-import { IconButton } from '@/components/ui/IconButton';
-import { ChevronDownIcon, ChevronUpIcon } from '@/components/ui/icons';
 import { QueryFallback } from '@/components/ui/QueryFallback';
 import { RowCard } from '@/components/ui/RowCard';
 import { Screen } from '@/components/ui/Screen';
 import { ScreenContent } from '@/components/ui/ScreenContent';
 import { getPlacementTitle } from '@/constants/placementText';
 import type { Audit } from '@/domain/audit';
-import type { PlacementFilter, PlacementQuery } from '@/domain/placementQuery';
+import type { PlacementQuery } from '@/domain/placementQuery';
 import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { usePlacementDetail } from '@/hooks/usePlacementQueries';
 import type { AuditsScreenProps } from '@/navigation/routes';
-import type { PlacementPosition } from '@/services/storage/auditRepository';
 import { useUnits } from '@/stores/settingsStore';
-import { formatCount, formatNumber } from '@/utils/formatNumbers';
 
 type Props = AuditsScreenProps<'PlacementDetail'>;
 
 const FALLBACK_TITLE = 'Placement';
 const DEFAULT_QUERY: PlacementQuery = { filter: 'all', sort: 'page' };
-const NOUN_BY_FILTER: Record<PlacementFilter, string> = {
-  all: 'placement',
-  blocker: 'blocker',
-  review: 'review item',
-  ok: 'OK placement',
-  oversampled: 'oversampled placement',
-  unmeasured: 'visual check',
-};
-
-/** "1 of 3 blockers". */
-function describePosition({ index, totalCount }: PlacementPosition, filter: PlacementFilter) {
-  return `${formatNumber(index + 1)} of ${formatCount(totalCount, NOUN_BY_FILTER[filter])}`;
-}
 
 export function PlacementDetailScreen(props: Props) {
   return (
@@ -62,10 +46,7 @@ function PlacementDetail({ audit, route, navigation }: Props & { audit: Audit })
   }
 
   const { placement, position, otherPageIndexes } = detail.data;
-  const steps = [
-    { label: 'Previous placement', icon: ChevronUpIcon, target: position?.previousPaintOrder },
-    { label: 'Next placement', icon: ChevronDownIcon, target: position?.nextPaintOrder },
-  ];
+  const hasPager = position !== null && position.totalCount > 1;
 
   function openPage(): void {
     const { pageIndex } = placement;
@@ -73,24 +54,8 @@ function PlacementDetail({ audit, route, navigation }: Props & { audit: Audit })
   }
 
   return (
-    <Screen
-      title={getPlacementTitle(placement)}
-      subtitle={position ? describePosition(position, query.filter) : undefined}
-      onBack={goBack}
-      headerActions={
-        position?.totalCount !== 1 &&
-        steps.map(({ label, icon, target = null }) => (
-          <IconButton
-            key={label}
-            label={label}
-            icon={icon}
-            isDisabled={target === null}
-            onPress={() => target !== null && navigation.setParams({ paintOrder: target })}
-          />
-        ))
-      }
-    >
-      <ScreenContent>
+    <Screen title={getPlacementTitle(placement)} subtitle={audit.jobName} onBack={goBack}>
+      <ScreenContent bottomInset={hasPager ? 0 : undefined}>
         <PictureCard audit={audit} placement={placement} onOpenPage={openPage} />
         <ResolutionCard placement={placement} />
         <AdviceCards placement={placement} />
@@ -100,6 +65,13 @@ function PlacementDetail({ audit, route, navigation }: Props & { audit: Audit })
           ))}
         </RowCard>
       </ScreenContent>
+      {hasPager && (
+        <PlacementPager
+          position={position}
+          filter={query.filter}
+          onSelect={(target) => navigation.setParams({ paintOrder: target })}
+        />
+      )}
     </Screen>
   );
 }

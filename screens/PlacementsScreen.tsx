@@ -54,5 +54,5 @@ export function PlacementsScreen({ route, navigation }: AuditsScreenProps<'Place
 }
 
 const styles = StyleSheet.create({
-  filters: { paddingHorizontal: LAYOUT.gutter, paddingTop: 6 },
+  filters: { paddingHorizontal: LAYOUT.gutter, paddingBottom: 2 },
 });

@@ -61,7 +61,10 @@ export function AuditList({ search, onOpen }: AuditListProps) {
         maintainVisibleContentPosition={{ disabled: true }}
         keyboardDismissMode="on-drag"
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={{ paddingBottom: contentInset + LAYOUT.gutter }}
+        contentContainerStyle={{
+          paddingTop: LAYOUT.contentPaddingTop,
+          paddingBottom: contentInset,
+        }}
         ListEmptyComponent={
           search === '' ? null : (
             <MessageState
@@ -80,5 +83,5 @@ export function AuditList({ search, onOpen }: AuditListProps) {
 }
 
 const styles = StyleSheet.create({
-  row: { paddingHorizontal: LAYOUT.gutter, paddingTop: LAYOUT.gutter },
+  row: { paddingHorizontal: LAYOUT.gutter, paddingBottom: LAYOUT.gutter },
 });

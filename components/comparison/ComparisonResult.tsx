@@ -47,15 +47,16 @@ export function ComparisonResult({ onOpenPlacement, ...props }: ComparisonResult
       )}
       ListHeaderComponent={
         <View style={styles.header}>
+          {changeOptions.length === 0 && (
+            <NoChangesCard isIdentical={isIdentical} hasLowRows={listedRows.length > 0} />
+          )}
           <ComparisonSummary {...props} />
-          {changeOptions.length > 0 ? (
+          {changeOptions.length > 0 && (
             <FilterChips<ChangeFilter>
               options={[{ value: 'all', label: 'All', count: listedRows.length }, ...changeOptions]}
               selectedValue={filter}
               onSelect={setFilter}
             />
-          ) : (
-            <NoChangesCard isIdentical={isIdentical} hasLowRows={listedRows.length > 0} />
           )}
         </View>
       }
@@ -85,6 +86,6 @@ function NoChangesCard({ isIdentical, hasLowRows }: { isIdentical: boolean; hasL
 
 const styles = StyleSheet.create({
   header: { gap: 6, paddingBottom: 6 },
-  noChanges: { flexDirection: 'row', gap: 12, marginVertical: 4 },
+  noChanges: { flexDirection: 'row', gap: 12, marginBottom: 4 },
   noChangesText: { flex: 1 },
 });

@@ -20,6 +20,8 @@ const OUTCOME_TILES = [
   { outcome: 'newlyLow', label: 'Newly low', band: 'blocker' },
 ] as const;
 
+const MAX_FULL_SIZE_LENGTH = '999.9'.length;
+
 interface ComparisonSummaryProps {
   oldAudit: Audit;
   newAudit: Audit;
@@ -70,13 +72,22 @@ export function ComparisonSummary({ oldAudit, newAudit, comparison }: Comparison
 
 function RevisionGate({ audit }: { audit: Audit }) {
   const { text } = useTheme().bands[BAND_BY_GATE_STATE[audit.gateState]];
+  const figure = audit.minEffectiveDpi === null ? '–' : formatDpi(audit.minEffectiveDpi);
   return (
     <View style={styles.gate}>
       <AppText variant="overline" tone="textSecondary">
         Rev {audit.revision}
       </AppText>
-      <AppText variant="figure" maxFontSizeMultiplier={1.2} style={[styles.dpi, { color: text }]}>
-        {audit.minEffectiveDpi === null ? '–' : formatDpi(audit.minEffectiveDpi)}
+      <AppText
+        variant="figure"
+        maxFontSizeMultiplier={1.2}
+        style={[
+          styles.dpi,
+          figure.length > MAX_FULL_SIZE_LENGTH && styles.longDpi,
+          { color: text },
+        ]}
+      >
+        {figure}
       </AppText>
       <GateChips summary={audit} style={styles.chips} />
     </View>
@@ -88,6 +99,7 @@ const styles = StyleSheet.create({
   gates: { flexDirection: 'row' },
   gate: { flex: 1, alignItems: 'center', gap: 2 },
   dpi: { fontSize: 30, lineHeight: 36 },
+  longDpi: { fontSize: 21 },
   chips: { justifyContent: 'center' },
   arrow: { paddingTop: 25 },
   tiles: { flexDirection: 'row', flexWrap: 'wrap', gap: 6 },

@@ -47,10 +47,15 @@ function FixAdvice({ placement }: { placement: PlacementFacts }) {
   const maximumSize = formatMaximumSize(fix.maxWidthPt, fix.maxHeightPt, useUnits());
   return (
     <Advice heading={`To reach ${TARGET_DPI} DPI`}>
-      Use an image of at least <AppText style={styles.figure}>{pixelSize}</AppText>, or print this
-      one no larger than <AppText style={styles.figure}>{maximumSize}</AppText>.
+      Use an image of at least <Figure text={pixelSize} />, or print this one no larger than{' '}
+      <Figure text={maximumSize} />.
     </Advice>
   );
+}
+
+/** Uses no-break spaces, so that a size is never split across lines. */
+function Figure({ text }: { text: string }) {
+  return <AppText style={styles.figure}>{text.replace(/ /g, '\u00A0')}</AppText>;
 }
 
 function Advice({ heading, children }: { heading: string; children: ReactNode }) {

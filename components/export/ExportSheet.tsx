@@ -11,6 +11,7 @@ import { useAnnouncement } from '@/hooks/useAnnouncement';
 import { useAuditExport, useUnsupportedCharacters } from '@/hooks/useAuditExport';
 import { describeError } from '@/services/errorMessages';
 import { createExportFileName } from '@/services/export/exportFileName';
+import { REPLACEMENT_CHARACTER } from '@/services/export/printableText';
 
 import { ExportOption } from './ExportOption';
 
@@ -23,7 +24,7 @@ const MAX_LISTED_CHARACTER_COUNT = 8;
 function describeUnsupportedCharacters(characters: string[]): string {
   const list = characters.slice(0, MAX_LISTED_CHARACTER_COUNT).join(' ');
   const ellipsis = characters.length > MAX_LISTED_CHARACTER_COUNT ? ' …' : '';
-  return `The report's font lacks some characters (${list}${ellipsis}), so it prints a placeholder for them.`;
+  return `The report's font lacks some characters (${list}${ellipsis}), so it prints ${REPLACEMENT_CHARACTER} in their place.`;
 }
 
 export function ExportSheet({ audit, onClose }: { audit: Audit; onClose: () => void }) {

@@ -28,7 +28,7 @@ export function CardList<Row>({ rows, renderRow, bottomInset, ...props }: CardLi
       maintainVisibleContentPosition={{ disabled: true }}
       contentContainerStyle={{
         paddingHorizontal: LAYOUT.gutter,
-        paddingTop: LAYOUT.gutter,
+        paddingTop: LAYOUT.contentPaddingTop,
         paddingBottom: (bottomInset ?? bottom) + LAYOUT.gutter,
       }}
       {...props}

@@ -24,5 +24,9 @@ export function FormContent({ children }: { children: ReactNode }) {
 }
 
 const styles = StyleSheet.create({
-  content: { padding: LAYOUT.gutter, gap: LAYOUT.gutter },
+  content: {
+    paddingHorizontal: LAYOUT.gutter,
+    paddingTop: LAYOUT.contentPaddingTop,
+    gap: LAYOUT.gutter,
+  },
 });

@@ -29,5 +29,10 @@ export function ScreenContent({
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, padding: LAYOUT.gutter, gap: LAYOUT.gutter },
+  content: {
+    flexGrow: 1,
+    paddingHorizontal: LAYOUT.gutter,
+    paddingTop: LAYOUT.contentPaddingTop,
+    gap: LAYOUT.gutter,
+  },
 });

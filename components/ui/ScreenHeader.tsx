@@ -67,6 +67,7 @@ const styles = StyleSheet.create({
   header: {
     marginHorizontal: LAYOUT.gutter,
     marginTop: 8,
+    marginBottom: LAYOUT.headerMarginBottom,
     paddingHorizontal: 13,
     paddingVertical: 11,
     borderRadius: 18,
