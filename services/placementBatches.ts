@@ -15,7 +15,7 @@ export const BATCH_SIZE = 100;
 const ALL_IN_PAINT_ORDER: PlacementQuery = { filter: 'all', sort: 'page' };
 
 /** Lets the event loop run if the time slice is used up. Rejects with `CancellationError`. */
-export type Checkpoint = () => Promise<void>;
+type Checkpoint = () => Promise<void>;
 
 /** The counterpart of `runInTimeSlices` for work that also awaits queries. */
 export function createCheckpoint(signal?: CancellationSignal): Checkpoint {

@@ -21,7 +21,7 @@ export function* groupByKey<Key, Item>(
 }
 
 /** A page or a placement, which has at most one counterpart in the other document. */
-export interface Linkable<Self> {
+interface Linkable<Self> {
   counterpart: Self | null;
 }
 
