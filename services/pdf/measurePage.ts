@@ -9,14 +9,14 @@ import { PagePainter, type PainterContext } from './pagePainter';
 import { findAttributeOwner, type PageNode } from './pageTree';
 import type { PdfDocument } from './pdfDocument';
 import type { Dict } from './pdfjs';
-import { isSpecified, toDict } from './pdfObjects';
+import { isAbsent, isSpecified, toDict } from './pdfObjects';
 import { PARSE_FAILURE } from './resourceTypes';
 
 const UNREADABLE_ITEM: DisplayItem = { ...PARSE_FAILURE, name: '' };
 
 function listContentStreams(page: Dict): unknown[] {
   const contents = page.get('Contents');
-  if (Array.isArray(contents)) return contents.filter((element) => element !== null);
+  if (Array.isArray(contents)) return contents.filter((element) => !isAbsent(element));
   return isSpecified(page, 'Contents') ? [contents] : [];
 }
 

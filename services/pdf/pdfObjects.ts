@@ -4,7 +4,7 @@ import { strFromU8, strToU8 } from 'fflate';
 import { IDENTITY_MATRIX, type Matrix, multiplyMatrices } from '@/domain/matrix';
 import type { PageBox } from '@/domain/page';
 
-import { Dict, Name } from './pdfjs';
+import { Dict, Name, Ref } from './pdfjs';
 
 /** The largest real number in a PDF (ISO 32000-1, annex C). */
 const MAX_REAL = 3.403e38;
@@ -26,9 +26,9 @@ export function toDict(value: unknown): Dict | null {
   return value instanceof Dict ? value : null;
 }
 
-/** A null value is the same as an absent entry (ISO 32000, 7.3.7). */
-export function isAbsent(value: unknown): value is null | undefined {
-  return value === undefined || value === null;
+/** Null is the same as an absent entry (ISO 32000, 7.3.7). Some editors write it as `0 0 R`. */
+export function isAbsent(value: unknown): boolean {
+  return value === undefined || value === null || (value instanceof Ref && value.num === 0);
 }
 
 /** True if the entry has a value or refers to a lost object, where a default would be a guess. */

@@ -92,8 +92,6 @@ declare module 'pdfjs-dist/build/pdf.worker.mjs' {
 
   export class EvaluatorPreprocessor {
     static readonly opMap: OperatorMap;
-    constructor(stream: BaseStream);
-    read(operation: { fn: number; args: unknown[] | null }): boolean;
   }
 
   interface XRefEntry {

@@ -33,6 +33,7 @@ it.each([
   ['Print and Hidden', '/F 6 /AP << /N FORM >>', []],
   ['Print and NoView', '/F 36 /AP << /N FORM >>', [150]],
   ['no appearance', '/F 4', []],
+  ['object 0 as its appearance', '/F 4 /AP << /N 0 0 R >>', []],
   ['only a rollover appearance', '/F 4 /AP << /R FORM >>', []],
   ['a state that has an image', '/F 4 /AS /On /AP << /N << /Off null /On FORM >> >>', [150]],
   ['a state that has no appearance', '/F 4 /AS /Off /AP << /N << /On FORM >> >>', []],

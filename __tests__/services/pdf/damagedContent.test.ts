@@ -59,6 +59,11 @@ describe('content filters', () => {
     ['only a header', FLATE, '\x78\x9c'],
     ['an unknown filter', '/Filter /VendorDecode', PAINT_IMAGE],
     ['an image filter', '/Filter /DCTDecode', PAINT_IMAGE],
+    [
+      'an endless predictor row',
+      `${FLATE} /DecodeParms << /Predictor 2 /Colors ${'9'.repeat(400)} >>`,
+      deflated,
+    ],
     ['an external file', '/F (content.txt)', ''],
   ])('reports a stream with %s', async (_, entries, data) => {
     expect(await listOutcomes(buildEncodedPage(entries, data))).toEqual([ERROR]);
