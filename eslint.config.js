@@ -1,3 +1,5 @@
+const path = require('node:path');
+
 const expoConfig = require('eslint-config-expo/flat');
 const { defineConfig } = require('eslint/config');
 const typescriptEslint = require('typescript-eslint');
@@ -49,6 +51,11 @@ module.exports = defineConfig([
   {
     files: ['**/*.{ts,tsx}'],
     languageOptions: { parserOptions: { projectService: true, tsconfigRootDir: __dirname } },
+    settings: {
+      'import/internal-regex': '^@/',
+      // An absolute path, because dev/ has its own package.json but no packages.
+      'import/external-module-folders': [path.join(__dirname, 'node_modules')],
+    },
     rules: {
       ...typescriptEslint.configs.recommended.at(-1).rules,
       '@typescript-eslint/no-require-imports': 'off',
@@ -63,7 +70,6 @@ module.exports = defineConfig([
         'error',
         {
           groups: ['builtin', 'external', 'internal', ['parent', 'sibling', 'index']],
-          pathGroups: [{ pattern: '@/**', group: 'internal' }],
           'newlines-between': 'always',
           alphabetize: { order: 'asc', caseInsensitive: true },
         },

@@ -1,10 +1,11 @@
+import { Asset } from 'expo-asset';
+
 import type { FileDirectory } from '@/services/platform';
 import type { OpenChannel } from '@/services/rendering/bridgeProtocol';
 import { createPageRenderer } from '@/services/rendering/createPageRenderer';
 import type { CacheDirectory } from '@/services/rendering/imageCache';
 import type { PageRenderer } from '@/services/rendering/pageRenderer';
 import { createMemoryByteSource } from '@/test/memoryByteSource';
-import { Asset } from 'expo-asset';
 
 /** Runs the phone's renderer page in a hidden iframe, in place of a WebView. */
 const openIframeChannel: OpenChannel = (listener) => {

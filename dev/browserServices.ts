@@ -1,9 +1,10 @@
+import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
+import { Asset } from 'expo-asset';
+
 import type { AppServices } from '@/services/appServices';
 import { lazyPdfReader } from '@/services/pdf/lazyPdfReader';
 import { createSqlAuditRepository } from '@/services/storage/sqlAuditRepository';
 import { createMemoryFileDirectory, type ExternalFiles } from '@/test/memoryFileDirectory';
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Asset } from 'expo-asset';
 
 import {
   createBrowserFilePicker,

@@ -1,3 +1,5 @@
+import { createStore, del, entries, get, set } from 'idb-keyval';
+
 import type { FileDirectory, KeyValueStore } from '@/services/platform';
 import {
   createMemoryFileDirectory,
@@ -5,7 +7,6 @@ import {
   type MemoryFile,
 } from '@/test/memoryFileDirectory';
 import { createSqlJsDatabase, type SqlJsDatabase } from '@/test/sqlJsConnection';
-import { createStore, del, entries, get, set } from 'idb-keyval';
 
 const DATABASE_KEY = 'database';
 

@@ -1,6 +1,7 @@
+import { registerRootComponent } from 'expo';
+
 import { App } from '@/App';
 import type { ExternalFiles } from '@/test/memoryFileDirectory';
-import { registerRootComponent } from 'expo';
 
 import { createBrowserServices } from './browserServices';
 import { injectFault } from './faults';

@@ -9,7 +9,14 @@ import { useAuditDraft } from '@/hooks/useAuditDraft';
 import { useAudit } from '@/hooks/useAuditQueries';
 import type { AuditsScreenProps } from '@/navigation/routes';
 
-export function AnalysisScreen({ route, navigation }: AuditsScreenProps<'Analysis'>) {
+type Props = AuditsScreenProps<'Analysis'>;
+
+export function AnalysisScreen(props: Props) {
+  // Navigating here again changes the parameters, and the new file must not inherit a draft.
+  return <Analysis key={props.route.params.file.uri} {...props} />;
+}
+
+function Analysis({ route, navigation }: Props) {
   const { file, parentAuditId = null } = route.params;
   const state = useAuditDraft(file);
   const parent = useAudit(parentAuditId);

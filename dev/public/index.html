@@ -24,6 +24,10 @@
       textarea {
         outline: none;
       }
+      /* react-native-web ignores thumbColor on a switch that is on. */
+      [role='switch'] [aria-hidden] > div > div:nth-child(2) {
+        background-color: #fff !important;
+      }
       /* react-native-safe-area-context reads its insets from the padding of this element. */
       body > div[style*='safe-area-inset-top'] {
         padding: 24px 0 20px !important;

@@ -1,9 +1,10 @@
+import { subHours } from 'date-fns/subHours';
+
 import type { AppServices } from '@/services/appServices';
 import { createAuditDraft, saveAuditDraft } from '@/services/audits/importAudit';
 import { openStorage } from '@/services/audits/openStorage';
 import type { AuditRepository } from '@/services/storage/auditRepository';
 import { type ExternalFiles, registerExternalFile } from '@/test/memoryFileDirectory';
-import { subHours } from 'date-fns/subHours';
 
 import { SAMPLE_JOBS, type SampleJob } from './sampleJobs';
 
