@@ -2,7 +2,7 @@ import { type Band, isLowBand } from '@/domain/bands';
 import type { Placement } from '@/domain/placement';
 import type { SlicedTask } from '@/utils/timeSlices';
 
-import type { DocumentIndex, MatchEntry } from './documentIndex';
+import type { DocumentIndex, MatchEntry, MatchPage } from './documentIndex';
 import { groupByKey, linkCounterparts, listUnlinked } from './groups';
 import { matchByOverlap } from './matchByOverlap';
 
@@ -109,18 +109,34 @@ function createMoveRules(oldIndex: DocumentIndex, newIndex: DocumentIndex): Matc
   });
 }
 
-/**
- * Sets `counterpart` on every entry that is neither added nor removed. The pages are aligned.
- * The same image is looked for everywhere before a position or a name is trusted, so that a
- * low image that only moved is never taken for fixed.
- */
-export function* matchPlacements(oldIndex: DocumentIndex, newIndex: DocumentIndex): SlicedTask {
-  for (const { entries, counterpart } of oldIndex.pages) {
-    if (counterpart) yield* applyRules(IMAGE_RULES, entries, counterpart.entries);
+/** Adds the old page's unmatched entries, except good images whose frame holds a new one. */
+function* collectMoveCandidates(
+  { entries, counterpart }: MatchPage,
+  candidates: MatchEntry[],
+): SlicedTask {
+  const newEntries = yield* listUnlinked(counterpart?.entries ?? []);
+  const newEntriesByFrameId = yield* groupByKey(newEntries, ({ frameId }) => frameId);
+  for (const entry of yield* listUnlinked(entries)) {
+    if (isLowBand(entry.placement.band) || !newEntriesByFrameId.has(entry.frameId))
+      candidates.push(entry);
     yield;
   }
+}
 
-  yield* applyRules(createMoveRules(oldIndex, newIndex), oldIndex.entries, newIndex.entries);
+/**
+ * Sets `counterpart` on every entry that is neither added nor removed. The pages are aligned.
+ * A low image is looked for everywhere before its frame or name is trusted, so that one that
+ * only moved is never taken for fixed.
+ */
+export function* matchPlacements(oldIndex: DocumentIndex, newIndex: DocumentIndex): SlicedTask {
+  const moveRules = createMoveRules(oldIndex, newIndex);
+  const moveCandidates: MatchEntry[] = [];
+  for (const page of oldIndex.pages) {
+    yield* applyRules(IMAGE_RULES, page.entries, page.counterpart?.entries ?? []);
+    yield* collectMoveCandidates(page, moveCandidates);
+    yield;
+  }
+  yield* applyRules(moveRules, moveCandidates, newIndex.entries);
 
   for (const { entries, counterpart } of oldIndex.pages) {
     if (counterpart === null) continue;
@@ -130,4 +146,7 @@ export function* matchPlacements(oldIndex: DocumentIndex, newIndex: DocumentInde
     yield* applyRules(NAME_RULES, entries, counterpart.entries);
     yield;
   }
+
+  // Finds the good images that were held back above and turned out not to be replaced.
+  yield* applyRules(moveRules, oldIndex.entries, newIndex.entries);
 }

@@ -61,6 +61,22 @@ it('matches images that were only encoded again as the same', async () => {
   expect(changeCounts).toEqual({ added: 0, removed: 0, changed: 0, same: 2 });
 });
 
+it('matches by frame when a fix uses a picture that was replaced on another page', async () => {
+  const first = [placePicture('a', 300, 1), placePicture('b', 300, 2)];
+  const second = [placePicture('c', 300, 1), placePicture('d', 300, 2)];
+  const comparison = await comparePages(
+    [
+      [placePicture('low', 118), ...first],
+      [placePicture('good', 300), ...second],
+    ],
+    [
+      [placePicture('good', 300), ...first],
+      [placePicture('new', 190), ...second],
+    ],
+  );
+  expect(describeListedRows(comparison)).toEqual(['changed newlyLow 2>2', 'changed fixed 1>1']);
+});
+
 describe('does not count a low image as fixed', () => {
   it('if it swapped frames with a good one', async () => {
     const comparison = await comparePages(
@@ -95,6 +111,17 @@ describe('does not count a low image as fixed', () => {
     const comparison = await comparePages(
       [[placePicture('low', 100, 0), placePicture('good', 300, 1)]],
       [[placePicture('good', 300, 0)]],
+    );
+    expect(describeListedRows(comparison)).toEqual(['removed neutral 1>-']);
+  });
+
+  it('if it was removed and the pictures of the next page moved up', async () => {
+    const comparison = await comparePages(
+      [
+        [placePicture('a', 300, 0), placePicture('low', 100, 1)],
+        [placePicture('b', 300, 0), placePicture('c', 300, 1)],
+      ],
+      [[placePicture('a', 300, 0), placePicture('b', 300, 1)], [placePicture('c', 300, 0)]],
     );
     expect(describeListedRows(comparison)).toEqual(['removed neutral 1>-']);
   });
