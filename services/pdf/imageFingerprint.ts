@@ -6,7 +6,7 @@ const FNV_OFFSET_BASIS = 0x811c9dc5;
 const FNV_PRIME = 0x01000193;
 
 /** Two pictures almost never compress to one length, and zlib data ends in a checksum. */
-const COMPRESSED_SAMPLING = { windowCount: 4, windowLength: 32 };
+const COMPRESSED_SAMPLING = { windowCount: 2, windowLength: 64 };
 /** Uncompressed pictures of one size have one length, and may differ only in a small area. */
 const UNCOMPRESSED_SAMPLING = { windowCount: 64, windowLength: 128 };
 
