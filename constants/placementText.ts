@@ -99,11 +99,15 @@ export function explainAdvisory(advisory: Advisory): Explanation {
   }
 }
 
-/** Returns the derived DPI of an unmeasured placement, or null if there is none. */
-export function describeEstimatedDpi(placement: PlacementFacts): string | null {
+/** Returns the derived DPI of an unmeasured placement ("about 72 DPI"), or null if it has none. */
+export function formatEstimatedDpi(placement: PlacementFacts): string | null {
   const dpi = placement.band === 'unmeasured' ? estimateMinDpi(placement) : null;
-  if (dpi === null) return null;
-  return `about ${dpi < 1 ? formatDpi(dpi) : formatNumber(dpi)} DPI, not counted in the gate`;
+  return dpi === null ? null : `about ${dpi < 1 ? formatDpi(dpi) : formatNumber(dpi)} DPI`;
+}
+
+export function describeEstimatedDpi(placement: PlacementFacts): string | null {
+  const estimate = formatEstimatedDpi(placement);
+  return estimate && `${estimate}, not counted in the gate`;
 }
 
 /** Returns the unmeasured reason, if there is one, and then the advisories. */

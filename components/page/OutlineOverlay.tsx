@@ -11,6 +11,7 @@ import { formatDpi } from '@/utils/formatNumbers';
 
 import { layOutLabels, type OutlineLabel } from './outlineLabels';
 import { buildBandPaths, buildOutlinePath } from './outlinePaths';
+import { Spotlight } from './Spotlight';
 import { ZoomedLayer } from './ZoomedLayer';
 import {
   getVisibleRegion,
@@ -78,6 +79,7 @@ export const OutlineOverlay = memo(function OutlineOverlay(props: OutlineOverlay
     <ZoomedLayer region={region} pageSize={layout.pageSize} scale={zoom.scale}>
       <Svg {...getZoomedSize(region, layout.pageSize, zoom.scale)}>
         <G transform={`translate(${-originX} ${-originY})`} fill="none" strokeLinejoin="round">
+          {emphasizedPlacement && <Spotlight placement={emphasizedPlacement} frame={frame} />}
           {strokes.map(({ band, pathData, width }, index) => (
             <G key={index}>
               <Path

@@ -9,6 +9,7 @@ import { useTheme } from '@/hooks/useTheme';
 import { fitSize } from '@/services/rendering/pageRegions';
 
 import { buildBandPaths, buildOutlinePath } from './outlinePaths';
+import { Spotlight } from './Spotlight';
 
 interface PageDiagramProps {
   page: PageGeometry;
@@ -37,7 +38,7 @@ export function PageDiagram({
 }: PageDiagramProps) {
   const { colors, bands } = useTheme();
 
-  const { size, layers } = useMemo(() => {
+  const { frame, layers } = useMemo(() => {
     const size = fitSize(getDisplaySize(page), { width: maxWidth, height: maxHeight });
     const frame = { page, size, inset: EMPHASIZED_STROKE_WIDTH / 2 };
     const layers = buildBandPaths(placements, frame).map(({ band, pathData }) => ({
@@ -52,8 +53,9 @@ export function PageDiagram({
         strokeWidth: EMPHASIZED_STROKE_WIDTH,
       });
     }
-    return { size, layers };
+    return { frame, layers };
   }, [page, placements, maxWidth, maxHeight, emphasizedPlacement, bands]);
+  const { size } = frame;
 
   return (
     <View
@@ -76,6 +78,7 @@ export function PageDiagram({
       <View style={[styles.edge, { borderColor: colors.shadow }]} />
       {hasStrokes && (
         <Svg {...size} style={StyleSheet.absoluteFill}>
+          {emphasizedPlacement && <Spotlight placement={emphasizedPlacement} frame={frame} />}
           {layers.map(({ pathData, fill, strokeWidth }, index) => (
             <Path
               key={index}

@@ -3,7 +3,12 @@ import { StyleSheet } from 'react-native';
 import { BandChip } from '@/components/results/BandChip';
 import { AppText } from '@/components/ui/AppText';
 import { SplitRow } from '@/components/ui/SplitRow';
-import { explainPlacement, getPlacementName, getPlacementTitle } from '@/constants/placementText';
+import {
+  explainPlacement,
+  formatEstimatedDpi,
+  getPlacementName,
+  getPlacementTitle,
+} from '@/constants/placementText';
 import { BAND_LABELS } from '@/constants/resultText';
 import type { Audit } from '@/domain/audit';
 import type { PlacementFacts } from '@/domain/placement';
@@ -19,36 +24,25 @@ interface PlacementRowProps {
   onPress: () => void;
 }
 
-function describeRow(placement: PlacementFacts, placementCount: number) {
-  const { effDpiH, effDpiV, minDpi, pixelWidth, pixelHeight } = placement;
+function describeResolution(placement: PlacementFacts, placementCount: number): string | null {
+  const { effDpiH, effDpiV, minDpi } = placement;
+  if (placementCount > 1) {
+    const lowest = minDpi === null ? '' : `, lowest ${formatDpi(minDpi)} DPI`;
+    return formatCount(placementCount, 'placement') + lowest;
+  }
+  if (effDpiH === null || effDpiV === null) return formatEstimatedDpi(placement);
+  return `${formatDpi(effDpiH)} × ${formatDpi(effDpiV)} DPI`;
+}
+
+export function PlacementRow({ audit, placement, placementCount = 1, onPress }: PlacementRowProps) {
+  const { band, pixelWidth, pixelHeight } = placement;
+  const title = placementCount > 1 ? getPlacementName(placement) : getPlacementTitle(placement);
+  const resolution = describeResolution(placement, placementCount);
   const pixelSize = pixelWidth > 0 ? formatPixelSize(pixelWidth, pixelHeight) : null;
   const note = explainPlacement(placement)
     .map(({ label }) => label)
     .join(' · ');
-
-  if (placementCount > 1) {
-    const lowest = minDpi === null ? '' : `, lowest ${formatDpi(minDpi)} DPI`;
-    const count = `${formatCount(placementCount, 'placement')}${lowest}`;
-    return { title: getPlacementName(placement), figure: null, count, pixelSize, note };
-  }
-  const isMeasured = effDpiH !== null && effDpiV !== null;
-  const figure = isMeasured ? `${formatDpi(effDpiH)} × ${formatDpi(effDpiV)}` : null;
-  return { title: getPlacementTitle(placement), figure, count: null, pixelSize, note };
-}
-
-export function PlacementRow({ audit, placement, placementCount = 1, onPress }: PlacementRowProps) {
-  const { title, figure, count, pixelSize, note } = describeRow(placement, placementCount);
-  const label = [
-    title,
-    BAND_LABELS[placement.band],
-    figure && `${figure} DPI`,
-    count,
-    pixelSize,
-    note,
-  ]
-    .filter(Boolean)
-    .join(', ');
-  const chip = <BandChip band={placement.band} />;
+  const label = [title, BAND_LABELS[band], resolution, pixelSize, note].filter(Boolean).join(', ');
 
   return (
     <PictureRow audit={audit} placement={placement} label={label} onPress={onPress}>
@@ -56,18 +50,17 @@ export function PlacementRow({ audit, placement, placementCount = 1, onPress }: 
         <AppText variant="strong" numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
-        {chip}
+        <BandChip band={band} />
       </SplitRow>
-      {(figure ?? count ?? pixelSize) && (
+      {(resolution ?? pixelSize) && (
         <SplitRow>
-          {(figure ?? count) && (
-            <AppText variant="number">
-              {figure ?? count}
-              {figure && (
-                <AppText variant="caption" tone="textSecondary">
-                  {' DPI'}
-                </AppText>
-              )}
+          {resolution && (
+            <AppText
+              variant="label"
+              tone={band === 'unmeasured' ? 'textSecondary' : 'text'}
+              style={styles.resolution}
+            >
+              {resolution}
             </AppText>
           )}
           {pixelSize && (
@@ -87,5 +80,6 @@ export function PlacementRow({ audit, placement, placementCount = 1, onPress }: 
 }
 
 const styles = StyleSheet.create({
-  title: { flexGrow: 1, flexBasis: 110 },
+  title: { maxWidth: '100%' },
+  resolution: { fontVariant: ['tabular-nums'] },
 });
