@@ -15,7 +15,7 @@ const LOWER_THRESHOLDS = [MINIMUM_DPI, TARGET_DPI];
 
 export type PixelSize = Pick<PlacementFacts, 'pixelWidth' | 'pixelHeight'>;
 
-export interface AdvisoryContext {
+interface AdvisoryContext {
   pageBox: PageBox;
   /** True if the placement is on a layer that is off by default or for printing. */
   isHidden: boolean;

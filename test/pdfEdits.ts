@@ -44,10 +44,11 @@ export function appendCompressedUpdate(
   ref: string,
   body: string,
   streamNumber: number,
+  compress: (data: Uint8Array) => Uint8Array = zlibSync,
 ): Uint8Array {
   const objectNumber = parseInt(ref, 10);
   const header = `${objectNumber} 0 `;
-  const data = zlibSync(concatenateBytes([header, body]));
+  const data = compress(concatenateBytes([header, body]));
   const objectStream = concatenateBytes([
     `${streamNumber} 0 obj\n<< /Type /ObjStm /N 1 /First ${header.length} `,
     `/Filter /FlateDecode /Length ${data.length} >>\nstream\n`,

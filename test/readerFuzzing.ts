@@ -85,7 +85,7 @@ const MUTATIONS: ((text: string, random: Random, offset: number) => string)[] = 
   (text, random) => swapMatch(text, /\/\w+/g, random),
 ];
 
-export function createMutatedPdf(seed: number): Uint8Array {
+function createMutatedPdf(seed: number): Uint8Array {
   const random = createRandom(seed);
   let text = pickItem(ORIGINALS, random) ?? '';
   for (let count = 1 + random(4); count > 0; count--) {

@@ -159,8 +159,9 @@ export class ContentScanner {
     const byte = bytes[start];
     if (byte === PERCENT) {
       const commentEnd = skipComment(bytes, start);
-      if (skipWhitespace(bytes, this.nextOperandStart) === start)
+      if (skipWhitespace(bytes, this.nextOperandStart) === start) {
         this.nextOperandStart = commentEnd;
+      }
       return commentEnd;
     }
     if (byte === SOLIDUS) this.lastNamePosition = start;

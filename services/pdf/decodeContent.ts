@@ -12,7 +12,7 @@ const READ_LENGTH = 65_536;
 const STREAM_SEPARATOR = Uint8Array.of(0x0a);
 const PDFJS_FILTERS = new Set(['ASCIIHexDecode', 'ASCII85Decode', 'LZWDecode', 'RunLengthDecode']);
 
-export interface DecodedContent {
+interface DecodedContent {
   /** What could be decoded, with a line feed after each stream. */
   bytes: Uint8Array;
   /** The number of streams that were missing or could not be decoded to their end. */
@@ -68,8 +68,9 @@ function* applyFilter(
 ): SlicedTask {
   if (filter === 'FlateDecode') {
     const predictor = toDict(parameters)?.get('Predictor');
-    if (typeof predictor !== 'number' || predictor <= 1)
+    if (typeof predictor !== 'number' || predictor <= 1) {
       return yield* inflate(input, (chunk) => output.append(chunk));
+    }
     const inflated = new ChunkList(pageBytes);
     yield* inflate(input, (chunk) => inflated.append(chunk));
     const rows = new Stream(yield* joinChunks(inflated.chunks));

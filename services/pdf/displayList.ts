@@ -38,7 +38,7 @@ interface PlacedItem {
 }
 
 export type ImageItem = PlacedItem & { kind: 'image'; image: ImageFacts };
-export type FormItem = PlacedItem & { kind: 'form'; form: Form; paintState: PaintState };
+type FormItem = PlacedItem & { kind: 'form'; form: Form; paintState: PaintState };
 export type SoftMaskItem = PlacedItem & { kind: 'softMask'; form: Form };
 
 export type DisplayItem =

@@ -16,7 +16,7 @@ import { ResourceReader, type ResourceScope } from './resourceReader';
 import { type Form, PARSE_FAILURE, type Type3Font } from './resourceTypes';
 import { scanContentStream } from './scanContentStream';
 
-export interface LoadedContent {
+interface LoadedContent {
   items: DisplayList;
   scope: ResourceScope;
 }

@@ -21,7 +21,7 @@ const KEYS_BY_ABBREVIATION = new Map([
   ['W', 'Width'],
 ]);
 
-export interface InlineImage {
+interface InlineImage {
   image: ImageFacts;
   /** The position after `EI`, or null if there is none. */
   end: number | null;

@@ -83,8 +83,9 @@ export class PagePainter {
         yield this.paintSource(item.source, { ...frame, isHidden });
       } else {
         const inherited = findInheritedSource(frame, item.slot);
-        if (inherited !== null)
+        if (inherited !== null) {
           yield this.paintSource(inherited.source, { ...inherited.frame, isHidden });
+        }
       }
     }
   }

@@ -6,7 +6,7 @@ import { FileStream } from './fileStream';
 import { checkLimit } from './limits';
 import { type Dict, PasswordException, type XRef } from './pdfjs';
 import { PdfReadError } from './pdfReader';
-import { createScanningXref, RepairingXref } from './repairingXref';
+import { ExtendedXref, RepairingXref } from './repairingXref';
 
 /** An open PDF: its objects, and the raw data of its streams. */
 export class PdfDocument {
@@ -68,14 +68,13 @@ export class PdfDocument {
 
     const xrefOffset = findXrefOffset(this.bytes);
     if (xrefOffset !== null) {
-      const xref = new RepairingXref(stream, byteLength);
-      xref.setStartXRef(xrefOffset);
+      const xref = new RepairingXref(stream, xrefOffset, byteLength);
       // pdf.js skips an unreadable section silently, which would lose that revision's objects.
       if (this.parseXref(xref, false) && xref.countUpdatesAfter(0) !== null) return xref;
     }
 
     checkLimit('repairBytes', byteLength);
-    const scannedXref = createScanningXref(stream);
+    const scannedXref = new ExtendedXref(stream);
     if (this.parseXref(scannedXref, true)) return scannedXref;
     throw new PdfReadError({ code: 'corrupt' }, 'The file has no readable catalog and page tree');
   }

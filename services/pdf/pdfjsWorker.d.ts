@@ -115,6 +115,7 @@ declare module 'pdfjs-dist/build/pdf.worker.mjs' {
     /** Returns null if the object does not exist. Caches every object except streams. */
     fetch(ref: Ref, suppressEncryption?: boolean): unknown;
     fetchIfRef(value: unknown): unknown;
+    fetchCompressed(ref: Ref, entry: XRefEntry, suppressEncryption?: boolean): unknown;
     fetchUncompressed(ref: Ref, entry: XRefEntry, suppressEncryption?: boolean): unknown;
   }
 

@@ -13,7 +13,7 @@ import { toMatrix } from './pdfObjects';
 /** Relative size below which a term is the rounding error of multiplied matrices. */
 const EPSILON = 1e-9;
 
-export interface ImagePaint {
+interface ImagePaint {
   image: ImageFacts;
   name: string;
   matrix: Matrix | null;

@@ -4,25 +4,14 @@ import { MAX_REPAIR_BYTES } from './pdfReader';
 
 const MAX_REFERENCE_CHAIN_LENGTH = 32;
 
-/** Returns an `XRef` for `parse(true)`, which reads the whole file into memory. */
-export function createScanningXref(stream: BaseStream): XRef {
-  const xref = new XRef(stream, {});
-  xref.setStartXRef(0);
-  return xref;
-}
+/** pdf.js's cross-reference table, with two gaps in its object lookup closed. */
+export class ExtendedXref extends XRef {
+  private readonly objectStreamErrors = new Map<number, unknown>();
 
-/**
- * Looks an object up by scanning the file if its own entry is wrong. Intact entries stay in
- * force, because only they say reliably which revision of an object is current.
- */
-export class RepairingXref extends XRef {
-  private scannedXref: XRef | null = null;
-
-  constructor(
-    stream: BaseStream,
-    private readonly fileLength: number,
-  ) {
+  /** `xrefOffset` does not matter to `parse(true)`, which scans the whole file. */
+  constructor(stream: BaseStream, xrefOffset = 0) {
     super(stream, {});
+    this.setStartXRef(xrefOffset);
   }
 
   /** Also follows an indirect object whose value is another reference. */
@@ -33,6 +22,34 @@ export class RepairingXref extends XRef {
       value = super.fetch(value, suppressEncryption);
     }
     return value;
+  }
+
+  /** Decodes a damaged object stream once, not once for each object in it. */
+  override fetchCompressed(ref: Ref, entry: XRefEntry, suppressEncryption?: boolean): unknown {
+    const streamNumber = entry.offset;
+    if (this.objectStreamErrors.has(streamNumber)) throw this.objectStreamErrors.get(streamNumber);
+    try {
+      return super.fetchCompressed(ref, entry, suppressEncryption);
+    } catch (error) {
+      if (!(error instanceof XRefEntryException)) this.objectStreamErrors.set(streamNumber, error);
+      throw error;
+    }
+  }
+}
+
+/**
+ * Looks an object up by scanning the file if its own entry is wrong. Intact entries stay in
+ * force, because only they say reliably which revision of an object is current.
+ */
+export class RepairingXref extends ExtendedXref {
+  private scannedXref: XRef | null = null;
+
+  constructor(
+    stream: BaseStream,
+    xrefOffset: number,
+    private readonly fileLength: number,
+  ) {
+    super(stream, xrefOffset);
   }
 
   override fetchUncompressed(ref: Ref, entry: XRefEntry, suppressEncryption?: boolean): unknown {
@@ -51,7 +68,7 @@ export class RepairingXref extends XRef {
   private getScannedXref(): XRef {
     checkLimit('repairBytes', this.fileLength);
     if (this.scannedXref === null) {
-      this.scannedXref = createScanningXref(this.stream);
+      this.scannedXref = new ExtendedXref(this.stream);
       this.scannedXref.parse(true);
     }
     return this.scannedXref;

@@ -19,6 +19,14 @@ function encodeHex(data: Uint8Array | string): string {
   return `${Buffer.from(data).toString('hex')}>`;
 }
 
+/** Writes each character as a 9-bit code, between the clear-table and end-of-data codes. */
+function encodeLzwLiterals(text: string): Uint8Array {
+  const bits = [256, ...Buffer.from(text), 257]
+    .map((code) => code.toString(2).padStart(9, '0'))
+    .join('');
+  return Uint8Array.from(bits.match(/.{1,8}/g) ?? [], (byte) => parseInt(byte.padEnd(8, '0'), 2));
+}
+
 describe('content filters', () => {
   const deflated = deflateSync(PAINT_IMAGE);
 
@@ -38,6 +46,7 @@ describe('content filters', () => {
       deflateSync(`\0${PAINT_IMAGE}`),
     ],
     ['a filter chain', '/Filter [/ASCIIHexDecode /FlateDecode]', encodeHex(deflated)],
+    ['LZW', '/Filter /LZWDecode', encodeLzwLiterals(PAINT_IMAGE)],
     [
       'RunLength',
       '/Filter /RunLengthDecode',

@@ -7,9 +7,15 @@ import {
   type ReaderLimit,
 } from '@/services/pdf/pdfReader';
 import type { ByteSource } from '@/services/platform';
-import { buildDecompressionBomb, buildNestedForms, buildRepeatedContent } from '@/test/limitPdfs';
+import {
+  buildDecompressionBomb,
+  buildNestedForms,
+  buildRepeatedContent,
+  createCompressedSpaces,
+} from '@/test/limitPdfs';
 import { concatenateBytes } from '@/test/pdfBuilder';
-import { analyzeBytes, listRows } from '@/test/readerFixtures';
+import { appendCompressedUpdate } from '@/test/pdfEdits';
+import { analyzeBytes, buildImagePage, listRows } from '@/test/readerFixtures';
 
 async function expectRefusal(analysis: Promise<unknown>, limit: ReaderLimit): Promise<void> {
   await expect(analysis).rejects.toMatchObject({ failure: { code: 'limitExceeded', limit } });
@@ -36,6 +42,13 @@ it('refuses 10,001 unrestored q', async () => {
 
 it('refuses a small stream that inflates to a gigabyte', async () => {
   await expectRefusal(analyzeBytes(buildDecompressionBomb(1000)), 'pageContentBytes');
+});
+
+it('stops decoding an object stream that inflates to a gigabyte', async () => {
+  const pdf = appendCompressedUpdate(buildImagePage(), '3 0 R', '', 100, () =>
+    createCompressedSpaces(1000),
+  );
+  expect(await listRows(pdf)).toMatchObject([{ unmeasuredReason: 'contentParseError' }]);
 });
 
 it('refuses exponentially nested empty forms', async () => {

@@ -1,4 +1,4 @@
-import fc from 'fast-check';
+import * as fc from 'fast-check';
 
 import { Operator, OPERATORS_BY_KEYWORD } from '@/services/pdf/operators';
 import { Cmd, EOF, EvaluatorPreprocessor, Lexer, Name, Parser, Stream } from '@/services/pdf/pdfjs';
