@@ -2,7 +2,7 @@ import { TARGET_DPI } from './bands';
 import type { PlacementFacts } from './placement';
 
 export const POINTS_PER_INCH = 72;
-export const MILLIMETERS_PER_INCH = 25.4;
+const MILLIMETERS_PER_INCH = 25.4;
 
 export const UNITS = ['in', 'mm'] as const;
 export type Units = (typeof UNITS)[number];

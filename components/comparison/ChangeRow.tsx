@@ -32,7 +32,8 @@ function describeBand({ band, minDpi }: Placement): string {
 }
 
 /** "Changed", or "Changed · was Im1 on page 3" if the name or the page differs. */
-function describeChange({ change, oldPlacement, newPlacement }: ComparisonRow): string {
+function describeChange({ change, outcome, oldPlacement, newPlacement }: ComparisonRow): string {
+  if (outcome === 'lowNowUnmeasured' && !newPlacement) return 'Its page is now unreadable';
   if (!oldPlacement || !newPlacement) return CHANGE_LABELS[change];
   const differences = [
     oldPlacement.resourceName !== newPlacement.resourceName && getPlacementName(oldPlacement),

@@ -10,7 +10,7 @@ export interface OutlineLabel extends Point {
 }
 
 /** The space that a label and its margin need. */
-export const LABEL_SIZE: Size = { width: 72, height: 28 };
+const LABEL_SIZE: Size = { width: 72, height: 28 };
 const MAX_LABEL_COUNT = 30;
 
 function overlapsLabel(first: Point, second: Point): boolean {

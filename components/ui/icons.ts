@@ -1,10 +1,8 @@
 /** Imported one by one, because the package's index would bundle every icon. */
 export type { LucideIcon as Icon } from 'lucide-react-native';
 export { default as ArrowRightIcon } from 'lucide-react-native/icons/arrow-right';
-export { default as ChevronDownIcon } from 'lucide-react-native/icons/chevron-down';
 export { default as ChevronLeftIcon } from 'lucide-react-native/icons/chevron-left';
 export { default as ChevronRightIcon } from 'lucide-react-native/icons/chevron-right';
-export { default as ChevronUpIcon } from 'lucide-react-native/icons/chevron-up';
 export { default as ChevronsUpIcon } from 'lucide-react-native/icons/chevrons-up';
 export { default as CircleAlertIcon } from 'lucide-react-native/icons/circle-alert';
 export { default as CircleCheckIcon } from 'lucide-react-native/icons/circle-check';

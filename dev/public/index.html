@@ -24,6 +24,11 @@
       textarea {
         outline: none;
       }
+      /* A covered screen keeps its layout, as on a phone. Without one, a list renders every row. */
+      #root div[style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       /* react-native-web ignores thumbColor on a switch that is on. */
       [role='switch'] [aria-hidden] > div > div:nth-child(2) {
         background-color: #fff !important;
