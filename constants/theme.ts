@@ -21,8 +21,6 @@ const SHARED_COLORS = {
   onAccentSurface: 'rgba(255, 255, 255, 0.18)',
   /** Background of a confirmation message, behind `onAccent` text. */
   toast: '#334155',
-  /** Laid over a page, around the placement that is being shown. */
-  pageDim: 'rgba(15, 23, 42, 0.32)',
 };
 
 const LIGHT_COLORS = {

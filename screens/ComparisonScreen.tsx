@@ -1,5 +1,3 @@
-import { StyleSheet } from 'react-native';
-
 import { AuditLoader } from '@/components/app/AuditLoader';
 import { ComparisonResult } from '@/components/comparison/ComparisonResult';
 import { Button } from '@/components/ui/Button';
@@ -38,12 +36,11 @@ export function ComparisonScreen({ route, navigation }: AuditsScreenProps<'Compa
               ) : (
                 <QueryFallback query={comparison} loadingLabel="Comparing…" onBack={goBack} />
               )}
-              <ScreenFooter>
+              <ScreenFooter hasDivider>
                 <Button
                   label="Open the new proof board"
                   variant="secondary"
                   onPress={() => navigation.popTo('ProofBoard', { auditId: newAuditId })}
-                  style={styles.button}
                 />
               </ScreenFooter>
             </Screen>
@@ -53,7 +50,3 @@ export function ComparisonScreen({ route, navigation }: AuditsScreenProps<'Compa
     </AuditLoader>
   );
 }
-
-const styles = StyleSheet.create({
-  button: { marginTop: 6 },
-});

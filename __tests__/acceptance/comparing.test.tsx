@@ -28,7 +28,7 @@ it('says that identical files are identical and lists what is still low', async 
   await compareFiles(BLOCKED_PDF, BLOCKED_PDF);
 
   expect(screen.getByText('The images are identical')).toBeVisible();
-  expect(screen.getByLabelText('Page 1 · Im0, Unchanged, Blocker 135.0')).toBeVisible();
+  expect(screen.getByLabelText('Page 1 · Im0, Still low, Blocker 135.0')).toBeVisible();
 });
 
 it("opens a changed row's new placement", async () => {

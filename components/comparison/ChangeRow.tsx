@@ -17,7 +17,8 @@ export const CHANGE_LABELS: Record<ComparisonRow['change'], string> = {
   changed: 'Changed',
   added: 'Added',
   removed: 'Removed',
-  same: 'Unchanged',
+  // An unchanged placement is listed only if it is low.
+  same: 'Still low',
 };
 
 interface ChangeRowProps {

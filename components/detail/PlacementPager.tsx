@@ -26,7 +26,7 @@ interface PlacementPagerProps {
 export function PlacementPager({ position, filter, onSelect }: PlacementPagerProps) {
   const { index, totalCount, previousPaintOrder, nextPaintOrder } = position;
   return (
-    <ScreenFooter>
+    <ScreenFooter hasDivider>
       <View style={styles.row}>
         <IconButton
           label="Previous placement"
@@ -51,6 +51,6 @@ export function PlacementPager({ position, filter, onSelect }: PlacementPagerPro
 }
 
 const styles = StyleSheet.create({
-  row: { paddingTop: 6, flexDirection: 'row', alignItems: 'center', gap: 8 },
+  row: { flexDirection: 'row', alignItems: 'center', gap: 8 },
   position: { flex: 1, textAlign: 'center' },
 });

@@ -5,13 +5,18 @@ import { useTheme } from '@/hooks/useTheme';
 
 import { buildOutlinePath, type PageFrame } from './outlinePaths';
 
-/** Dims the page around `placement`, which a crowded page would otherwise hide. */
+/** Fades the page around `placement`, which a crowded page would otherwise hide. */
 export function Spotlight({ placement, frame }: { placement: PlacementFacts; frame: PageFrame }) {
   const { colors } = useTheme();
   const outline = buildOutlinePath(placement, frame);
   if (outline === '') return null;
   const { width, height } = frame.size;
   return (
-    <Path d={`M0 0H${width}V${height}H0Z${outline}`} fill={colors.pageDim} fillRule="evenodd" />
+    <Path
+      d={`M0 0H${width}V${height}H0Z${outline}`}
+      fill={colors.paper}
+      fillOpacity={0.55}
+      fillRule="evenodd"
+    />
   );
 }
