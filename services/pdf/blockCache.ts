@@ -1,6 +1,6 @@
 import type { ByteSource } from '@/services/platform';
 
-export const BLOCK_LENGTH = 8192;
+export const BLOCK_LENGTH = 4096;
 const MAX_BLOCK_COUNT = 256;
 
 /** Serves the many small reads of a parser from a bounded set of aligned blocks. */
