@@ -12,8 +12,8 @@ import {
   typeText,
 } from '@/test/appDriver';
 import { createImagePdf } from '@/test/imagePdf';
-import { buildEncryptedPdf } from '@/test/pdfEdits';
 import { PdfBuilder } from '@/test/pdfBuilder';
+import { buildEncryptedPdf } from '@/test/pdfEdits';
 import { createTestDevice } from '@/test/testServices';
 
 const PASSING_PDF = createImagePdf([{ sizePt: 360 }]);

@@ -1,7 +1,7 @@
 import { SAMPLE_JOBS } from '@/dev/samples/sampleJobs';
 import { createImagePdf } from '@/test/imagePdf';
-import { buildEncryptedPdf } from '@/test/pdfEdits';
 import { PdfBuilder } from '@/test/pdfBuilder';
+import { buildEncryptedPdf } from '@/test/pdfEdits';
 
 import { defineTour } from './variants';
 
