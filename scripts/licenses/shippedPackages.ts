@@ -31,6 +31,7 @@ const INDIRECT_PACKAGES = [
   'color-string',
   'escape-string-regexp',
   'event-target-shim',
+  'expo-constants',
   'expo-font',
   'expo-modules-core',
   'expo-modules-jsi',
