@@ -160,6 +160,15 @@ it('reports a failed delete and keeps the audit', async () => {
   expect(screen.getByRole('button', { name: ROW })).toBeVisible();
 });
 
+it('lists the audits if the settings cannot be read', async () => {
+  const device = await launchWithAudit(PDF);
+  const fail = () => Promise.reject(new Error('EIO'));
+
+  await restartApp(device, { keyValueStore: { getItem: fail, setItem: fail } });
+
+  expect(await screen.findByRole('button', { name: ROW })).toBeVisible();
+});
+
 it('keeps the units if they cannot be stored', async () => {
   await launchApp(createTestDevice(), {
     keyValueStore: { getItem: async () => null, setItem: () => Promise.reject(new Error('EIO')) },

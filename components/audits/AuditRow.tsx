@@ -27,7 +27,7 @@ interface AuditRowProps {
 export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: AuditRowProps) {
   const { colors } = useTheme();
   const swipeableRef = useRef<SwipeableMethods>(null);
-  const isSwipedRef = useRef(false);
+  const swipeStateRef = useRef<'closed' | 'open' | 'closing'>('closed');
   const actions = [
     { name: 'Duplicate', icon: CopyIcon, color: colors.accent, run: onDuplicate },
     { name: 'Delete', icon: Trash2Icon, color: colors.destructive, run: onDelete },
@@ -42,7 +42,15 @@ export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: A
 
   /** A touch that reveals or hides the actions is not a press on the row. */
   function runUnlessSwiped(action: () => void): void {
-    if (!isSwipedRef.current) action();
+    if (swipeStateRef.current === 'closed') action();
+  }
+
+  /** The buttons stay visible while the row closes, where a double tap would hit them again. */
+  function runSwipeAction(action: () => void): void {
+    if (swipeStateRef.current === 'closing') return;
+    swipeStateRef.current = 'closing';
+    swipeableRef.current?.close();
+    action();
   }
 
   const renderActions = () => (
@@ -51,10 +59,7 @@ export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: A
         <PressableScale
           key={name}
           label={`${name} ${audit.jobName}`}
-          onPress={() => {
-            swipeableRef.current?.close();
-            run();
-          }}
+          onPress={() => runSwipeAction(run)}
           style={[styles.action, { backgroundColor: color }]}
         >
           <ActionIcon size={22} color={colors.onAccent} />
@@ -71,8 +76,8 @@ export function AuditRow({ audit, onOpen, onShowMenu, onDuplicate, onDelete }: A
       ref={swipeableRef}
       overshootRight={false}
       renderRightActions={renderActions}
-      onSwipeableOpenStartDrag={() => (isSwipedRef.current = true)}
-      onSwipeableClose={() => (isSwipedRef.current = false)}
+      onSwipeableOpenStartDrag={() => (swipeStateRef.current = 'open')}
+      onSwipeableClose={() => (swipeStateRef.current = 'closed')}
     >
       <PressableScale
         isRow

@@ -14,9 +14,10 @@ const DEFAULT_SETTINGS: Settings = { units: 'in' };
 const SETTINGS_KEY = 'settings';
 const storedSettingsSchema = createJsonSchema(z.object({ units: z.enum(UNITS) }));
 
-/** Resolves to the defaults if the stored value is absent or invalid. */
+/** Resolves to the defaults if the stored value is absent, invalid or unreadable. */
 export async function loadSettings(keyValueStore: KeyValueStore): Promise<Settings> {
-  const text = await keyValueStore.getItem(SETTINGS_KEY);
+  // A lost preference must not keep the audits from opening.
+  const text = await keyValueStore.getItem(SETTINGS_KEY).catch(() => null);
   return storedSettingsSchema.safeParse(text).data ?? DEFAULT_SETTINGS;
 }
 
