@@ -91,6 +91,15 @@ export const DARK_THEME: Theme = {
   },
 };
 
+/** A count of zero is neutral, so that red always means a problem. */
+export function getCountColors(
+  { colors, bands }: Theme,
+  band: Band,
+  count: number,
+): Omit<BandColors, 'fill'> {
+  return count > 0 ? bands[band] : { tint: colors.inset, text: colors.textOnInset };
+}
+
 /** The band whose colors and icon represent each gate state. */
 export const BAND_BY_GATE_STATE: Record<GateState, Band> = {
   blocked: 'blocker',

@@ -1,6 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 
 import { AppText } from '@/components/ui/AppText';
+import { getCountColors } from '@/constants/theme';
 import type { Band } from '@/domain/bands';
 import { useTheme } from '@/hooks/useTheme';
 import { formatNumber } from '@/utils/formatNumbers';
@@ -12,10 +13,8 @@ interface CountTileProps {
   detail?: string;
 }
 
-/** A count in its band's colors. A zero is neutral, so that red always means a problem. */
 export function CountTile({ band, count, label, detail }: CountTileProps) {
-  const { colors, bands } = useTheme();
-  const { tint, text } = count > 0 ? bands[band] : { tint: colors.inset, text: colors.textOnInset };
+  const { tint, text } = getCountColors(useTheme(), band, count);
   return (
     <View style={[styles.tile, { backgroundColor: tint }]}>
       <AppText variant="heading" style={[styles.count, { color: text }]}>

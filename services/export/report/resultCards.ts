@@ -7,7 +7,7 @@ import {
   getGateLabel,
   getVisualCheckLabel,
 } from '@/constants/resultText';
-import { BAND_BY_GATE_STATE } from '@/constants/theme';
+import { BAND_BY_GATE_STATE, getCountColors, LIGHT_THEME } from '@/constants/theme';
 import type { Audit } from '@/domain/audit';
 import { type BandCounts, BANDS, MEASURED_BANDS } from '@/domain/bands';
 import { computeScalePosition, SCALE_THRESHOLDS } from '@/domain/bandScale';
@@ -154,7 +154,7 @@ export function drawBandCard(report: ReportDocument, { bandCounts }: Audit): voi
     const width = (bounds.width + TILE_GAP) / BANDS.length - TILE_GAP;
     for (const [index, band] of BANDS.entries()) {
       const x = bounds.x + index * (width + TILE_GAP);
-      const { text: color, tint } = BAND_COLORS[band];
+      const { text: color, tint } = getCountColors(LIGHT_THEME, band, bandCounts[band]);
       const range = band === 'unmeasured' ? 'Not measured' : BAND_RANGES[band].long;
       const lines = [
         typesetter.createLine(formatNumber(bandCounts[band]), { size: 16, color, isBold: true }),
